@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+
+export const settingsSchema = v.object({ haptics: v.boolean(), sound: v.boolean() });
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+const DEFAULT_SETTINGS: Settings = { haptics: true, sound: true };
+
+export function getSettings({ settings }: { settings: readonly Settings[] }): Settings {
+  return settings[0] ?? DEFAULT_SETTINGS;
+}
