@@ -1,0 +1,71 @@
+import type { KeyValueStorage } from '../services/services';
+import { StorageError } from './storageError';
+import { KEY_PREFIX } from './storageKeys';
+
+export type GuardedStorage = {
+  listKeys: () => Promise<string[]>;
+  /** Resolves to `null` only when `key` was never stored. */
+  read: (key: string) => Promise<string | null>;
+  /** `null` removes `key`. Rejects while a write could orphan an unreadable value. */
+  write: (key: string, text: string | null) => Promise<void>;
+  /** As `write`, for deleting all data, where an unreadable value needs no protection. */
+  forceWrite: (key: string, text: string | null) => Promise<void>;
+};
+
+/**
+ * Distinguishes "absent" from "unreadable". After a failed file read, AsyncStorage on iOS drops the
+ * key from its in-memory manifest and returns `null` for it. A later write to any key can persist
+ * that manifest and orphan the file, so every write is refused until the process restarts.
+ */
+export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
+  let storedKeys: Set<string> | undefined;
+  const unreadableKeys = new Set<string>();
+
+  async function getStoredKeys(): Promise<Set<string>> {
+    try {
+      storedKeys ??= new Set(
+        (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX)),
+      );
+      return storedKeys;
+    } catch (error) {
+      throw new StorageError('readFailed', KEY_PREFIX, error);
+    }
+  }
+
+  async function read(key: string): Promise<string | null> {
+    if (!(await getStoredKeys()).has(key)) return null;
+    try {
+      const text = await storage.getItem(key);
+      if (text === null) throw new Error(`getItem returned null for stored key=${key}`);
+      unreadableKeys.delete(key);
+      return text;
+    } catch (error) {
+      unreadableKeys.add(key);
+      throw new StorageError('readFailed', key, error);
+    }
+  }
+
+  async function forceWrite(key: string, text: string | null): Promise<void> {
+    const keys = await getStoredKeys();
+    try {
+      await (text === null ? storage.removeItem(key) : storage.setItem(key, text));
+    } catch (error) {
+      throw new StorageError('writeFailed', key, error);
+    }
+    unreadableKeys.delete(key);
+    if (text === null) keys.delete(key);
+    else keys.add(key);
+  }
+
+  async function write(key: string, text: string | null): Promise<void> {
+    for (const unreadableKey of unreadableKeys) {
+      // A repeated rejection leaves the manifest intact. Only `null` shows a dropped key.
+      const retriedText = await storage.getItem(unreadableKey).catch(() => undefined);
+      if (retriedText === null) throw new StorageError('readFailed', unreadableKey);
+      if (retriedText !== undefined) unreadableKeys.delete(unreadableKey);
+    }
+    await forceWrite(key, text);
+  }
+
+  return { listKeys: async () => [...(await getStoredKeys())], read, write, forceWrite };
+}

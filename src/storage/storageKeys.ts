@@ -1,0 +1,14 @@
+import type { CollectionName } from '../domain/collections';
+
+export const KEY_PREFIX = 'floodlit:';
+export const RECOVERY_KEY_PREFIX = `${KEY_PREFIX}recovery:`;
+export const UNDO_KEY_PREFIX = `${KEY_PREFIX}undo:`;
+export const TRANSACTION_KEY = `${KEY_PREFIX}transaction`;
+
+export function getDocumentKey(name: CollectionName): string {
+  return KEY_PREFIX + name;
+}
+
+export function getUndoKey(key: string): string {
+  return key.replace(KEY_PREFIX, UNDO_KEY_PREFIX);
+}
