@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import { spacing } from '../../theme/metrics';
+import { Entrance } from '../ui/Entrance';
+import { ToastCard } from './ToastCard';
+
+/**
+ * Shows the current toast on the focused screen. Each screen has a host, because a native modal
+ * covers the root view and only the screen knows where its footer is.
+ */
+export function ToastHost(): ReactElement | null {
+  const toast = useAppState((state) => state.toasts[0]);
+  const { dismissToast } = useActions();
+  const isFocused = useIsFocused();
+  if (!toast || !isFocused) return null;
+  return (
+    <Entrance
+      key={toast.type === 'badge' ? toast.badgeId : toast.message}
+      motion="rise"
+      style={styles.host}
+    >
+      <ToastCard toast={toast} onDismiss={() => dismissToast(toast)} />
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.sm },
+});

@@ -1,0 +1,12 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { type ColorName, colors } from '../../theme/colors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; color?: ColorName };
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ name, size = 22, color = 'text' }: Props): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

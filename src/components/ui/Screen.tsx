@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ColorName, colors } from '../../theme/colors';
+import { commonStyles } from '../../theme/commonStyles';
+import { sizes, spacing } from '../../theme/metrics';
+import { ToastHost } from '../toast/ToastHost';
+import { Glow } from './Glow';
+
+export type ScreenProps = {
+  header?: ReactNode;
+  /** Pinned above the keyboard and the bottom inset. Toasts appear above it. */
+  footer?: ReactNode;
+  glowColor?: ColorName;
+  /** With `false`, `children` fill the screen unpadded: pass a list or a fixed layout. */
+  isScrollable?: boolean;
+  /** The tab bar already covers the bottom inset. */
+  hasTabBar?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({
+  header,
+  footer,
+  glowColor,
+  isScrollable = true,
+  hasTabBar = false,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = hasTabBar ? 0 : insets.bottom;
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
+      {glowColor && <Glow color={glowColor} />}
+      {/* Edge to edge, Android does not resize the window for the keyboard, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
+        {header}
+        <View style={commonStyles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={commonStyles.screenContent}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <ToastHost />
+        </View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.screenBackground },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.md },
+});
