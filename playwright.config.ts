@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium';
 
-// PREVIEW_URL points the tests at a running `npm run dev` in place of the exported preview.
-const PREVIEW_PORT = 4173;
-const baseURL = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? 4173;
+const baseURL = `http://localhost:${PREVIEW_PORT}`;
 
 const SCREENSHOT_DEVICES = [
   { name: '320x568', width: 320, height: 568, insets: { top: 20, bottom: 0 }, textScale: 1 },
@@ -26,9 +25,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: process.env.PREVIEW_URL
-    ? undefined
-    : { command: `http-server dev/dist -a localhost -p ${PREVIEW_PORT} -c-1 -s`, url: baseURL },
+  webServer: {
+    command: `http-server dev/dist -a localhost -p ${PREVIEW_PORT} -c-1 -s`,
+    url: baseURL,
+  },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     ...SCREENSHOT_DEVICES.map(({ name, width, height, insets, textScale }) => ({

@@ -2,25 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
 import { TEST_NOW } from '../../test/builders';
 import { serializeCollections } from '../../test/serializeCollections';
+import { scaleText } from './scaleText';
 
 const TRANSITION_MS = 400;
-
-/** Approximates the phone's text size. Runs in the page. Icons and inputs' text keep their size. */
-function scaleText(textScale) {
-  const elements = [...document.querySelectorAll('[dir="auto"]:not([data-scaled])')];
-  const styles = elements.map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontFamily, fontSize, lineHeight };
-  });
-  for (const { element, fontFamily, fontSize, lineHeight } of styles) {
-    if (fontFamily.includes('ionicons')) continue;
-    const maxScale = element.closest('[role="tab"]') || fontFamily.includes('Barlow') ? 1.2 : 2;
-    const scale = Math.min(textScale, maxScale);
-    element.dataset.scaled = 'true';
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-  }
-}
 
 function createAppDriver(page, textScale, projectName) {
   const getByRole = (role, name) =>

@@ -16,8 +16,8 @@ type Props = Pick<ScreenProps, 'isScrollable' | 'children'> & {
 export function TabScreen({ overline, title, action, ...screenProps }: Props): ReactElement {
   const header = (
     <View style={styles.header}>
-      <View style={commonStyles.spaceBetween}>
-        <View>
+      <View style={commonStyles.row}>
+        <View style={commonStyles.fill}>
           <AppText variant="label" color="mutedText" maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}>
             {overline}
           </AppText>
