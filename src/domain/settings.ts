@@ -8,3 +8,10 @@ const DEFAULT_SETTINGS: Settings = { haptics: true, sound: true };
 export function getSettings({ settings }: { settings: readonly Settings[] }): Settings {
   return settings[0] ?? DEFAULT_SETTINGS;
 }
+
+export const DELETE_CONFIRMATION_WORD = 'DELETE';
+
+/** Ignores letter case, and the space that a keyboard adds after a suggested word. */
+export function isDeleteConfirmed(typedText: string): boolean {
+  return typedText.trim().toUpperCase() === DELETE_CONFIRMATION_WORD;
+}

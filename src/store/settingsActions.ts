@@ -3,15 +3,18 @@ import { INITIAL_STATE } from './appState';
 import type { ActionContext } from './persistence';
 
 export type SettingsActions = {
-  updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
+  toggleSetting: (name: keyof Settings) => Promise<boolean>;
   deleteAllData: () => Promise<boolean>;
 };
 
 export function createSettingsActions(context: ActionContext): SettingsActions {
   const { store, services, repository, toastActions, save } = context;
   return {
-    updateSettings: (changes) =>
-      save(['settings'], (current) => ({ settings: [{ ...getSettings(current), ...changes }] })),
+    toggleSetting: (name) =>
+      save(['settings'], (current) => {
+        const settings = getSettings(current);
+        return { settings: [{ ...settings, [name]: !settings[name] }] };
+      }),
 
     async deleteAllData() {
       try {
@@ -25,6 +28,7 @@ export function createSettingsActions(context: ActionContext): SettingsActions {
         return false;
       }
       store.setState({ ...INITIAL_STATE, isHydrated: true });
+      toastActions.showMessage('success', 'All data deleted');
       return true;
     },
   };

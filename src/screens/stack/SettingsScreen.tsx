@@ -1,7 +1,94 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
+import { DeleteAllSheet } from '../../components/settings/DeleteAllSheet';
+import { SettingsGroup } from '../../components/settings/SettingsGroup';
+import { SettingsRow } from '../../components/settings/SettingsRow';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
+import { getSettings } from '../../domain/settings';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useHaptics } from '../../hooks/useHaptics';
+import type { StackScreenProps } from '../../navigation/routes';
 
-export function SettingsScreen(): ReactElement {
-  return <Screen header={<StackHeader title="Settings" />}>{null}</Screen>;
+const SOUND_SUBTITLE =
+  Platform.OS === 'ios' ? 'iOS has no tap sound' : 'Your phone’s tap sound on buttons';
+
+export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
+  const settings = useAppState(getSettings);
+  const { toggleSetting, deleteAllData } = useActions();
+  const playHaptic = useHaptics();
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+
+  async function toggleHaptics(): Promise<void> {
+    if (await toggleSetting('haptics')) playHaptic('medium');
+  }
+
+  async function deleteAndReturnHome(): Promise<void> {
+    // A reset also drops the search text and period that the tabs hold.
+    if (await deleteAllData()) navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }
+
+  return (
+    <Screen glowColor="accentFill" header={<StackHeader title="Settings" />}>
+      <SettingsGroup title="Feedback">
+        <SettingsRow
+          title="Haptics"
+          subtitle="Feel phases, breaths and shots"
+          icon="pulse"
+          color="statusWarning"
+          isChecked={settings.haptics}
+          onPress={toggleHaptics}
+        />
+        <SettingsRow
+          title="Sound"
+          subtitle={SOUND_SUBTITLE}
+          icon="volume-medium"
+          color="statusWarning"
+          isChecked={settings.sound}
+          onPress={() => toggleSetting('sound')}
+        />
+      </SettingsGroup>
+
+      <SettingsGroup title="Help">
+        <SettingsRow
+          title="How Floodlit works"
+          subtitle="A matchday, step by step"
+          icon="football"
+          color="focusAccent"
+          onPress={() => navigation.navigate('HowItWorks')}
+        />
+        <SettingsRow
+          title="How scores are worked out"
+          subtitle="Form, focus and readiness"
+          icon="stats-chart"
+          color="focusAccent"
+          onPress={() => navigation.navigate('ScoreGuide')}
+        />
+        <SettingsRow
+          title="About"
+          subtitle="Version, privacy and licences"
+          icon="information-circle"
+          color="focusAccent"
+          onPress={() => navigation.navigate('About')}
+        />
+      </SettingsGroup>
+
+      <SettingsGroup title="Start again">
+        <SettingsRow
+          title="Delete all data"
+          subtitle="Can’t be undone"
+          icon="trash"
+          color="accentText"
+          onPress={() => setIsDeleteSheetOpen(true)}
+        />
+      </SettingsGroup>
+
+      {isDeleteSheetOpen && (
+        <DeleteAllSheet
+          onConfirm={deleteAndReturnHome}
+          onClose={() => setIsDeleteSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }
