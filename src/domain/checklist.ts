@@ -23,3 +23,9 @@ export function getPlanChecklist(
     .filter((item) => item.planId === planId)
     .sort((first, second) => first.order - second.order);
 }
+
+export type ChecklistProgress = { doneCount: number; itemCount: number };
+
+export function getChecklistProgress(checklist: readonly ChecklistItem[]): ChecklistProgress {
+  return { doneCount: checklist.filter(({ done }) => done).length, itemCount: checklist.length };
+}

@@ -57,6 +57,25 @@ export function findImminentPlan(
   );
 }
 
+export function hasKickedOff(plan: MatchPlan, now: Date): boolean {
+  return plan.kickoffAt <= now.toISOString();
+}
+
+/**
+ * The plan that Home shows. On a tournament day several are upcoming at once, so an imminent
+ * kickoff precedes a match under way, and the latest match under way precedes the earlier ones.
+ */
+export function findFeaturedPlan(
+  upcomingPlans: readonly MatchPlan[],
+  now: Date,
+): MatchPlan | undefined {
+  return (
+    findImminentPlan(upcomingPlans, now) ??
+    upcomingPlans.filter((plan) => hasKickedOff(plan, now)).pop() ??
+    upcomingPlans[0]
+  );
+}
+
 /** Removes `planId` from the records linked to it. */
 export function unlinkPlan<T extends { planId?: string }>(
   records: readonly T[],
