@@ -1,39 +1,37 @@
-import { BADGE_IDS, type BadgeId } from './badges';
-import type { Collections } from './collections';
+import type { ActivityRecords } from './activityRecords';
+import { BADGE_IDS, type BadgeId, type BadgeUnlock } from './badges';
 import { calculateFocusScore } from './scores';
 
 const LOCKED_IN_SESSION_COUNT = 5;
 const LOCKED_IN_SCORE = 70;
 const ICE_COLD_PRESSURE = 8;
 
-export type BadgeRecords = Pick<
-  Collections,
-  'plans' | 'warmupRuns' | 'focusSessions' | 'penaltyAttempts' | 'journalEntries'
->;
-
 /** A badge is earned when `current` reaches `target`. `unit` names what both count. */
 export type BadgeProgress = { current: number; target: number; unit: string };
 
-function getLockedInProgress({ focusSessions }: BadgeRecords): BadgeProgress {
+function getLockedInProgress({ focusSessions }: ActivityRecords): BadgeProgress {
   const sessions = focusSessions
     .filter(({ completed }) => completed)
     .slice(-LOCKED_IN_SESSION_COUNT);
-  return sessions.length < LOCKED_IN_SESSION_COUNT
-    ? { current: sessions.length, target: LOCKED_IN_SESSION_COUNT, unit: 'sessions' }
-    : { current: calculateFocusScore(sessions) ?? 0, target: LOCKED_IN_SCORE, unit: 'points' };
+  if (sessions.length < LOCKED_IN_SESSION_COUNT) {
+    return { current: sessions.length, target: LOCKED_IN_SESSION_COUNT, unit: 'sessions' };
+  }
+  // Rounded down, so that a score below the target never shows as the target.
+  const current = Math.floor(calculateFocusScore(sessions) ?? 0);
+  return { current, target: LOCKED_IN_SCORE, unit: 'focus score' };
 }
 
-function countCompletedRuns({ warmupRuns }: BadgeRecords): number {
+function countCompletedRuns({ warmupRuns }: ActivityRecords): number {
   return warmupRuns.filter(({ completed }) => completed).length;
 }
 
-function countScoredPenalties({ penaltyAttempts }: BadgeRecords, minPressure: number): number {
+function countScoredPenalties({ penaltyAttempts }: ActivityRecords, minPressure: number): number {
   return penaltyAttempts.filter(
     ({ outcome, pressure }) => outcome === 'scored' && pressure >= minPressure,
   ).length;
 }
 
-export function getBadgeProgress(badgeId: BadgeId, records: BadgeRecords): BadgeProgress {
+export function getBadgeProgress(badgeId: BadgeId, records: ActivityRecords): BadgeProgress {
   switch (badgeId) {
     case 'firstWhistle': {
       const savedPlans = records.plans.filter(({ status }) => status !== 'draft');
@@ -60,12 +58,29 @@ export function getBadgeProgress(badgeId: BadgeId, records: BadgeRecords): Badge
 
 /** The badges that `records` earn and that are still locked. */
 export function findEarnedBadgeIds(
-  records: BadgeRecords,
-  badgeUnlocks: Collections['badgeUnlocks'],
+  records: ActivityRecords,
+  badgeUnlocks: readonly BadgeUnlock[],
 ): BadgeId[] {
   return BADGE_IDS.filter((badgeId) => {
     if (badgeUnlocks.some((unlock) => unlock.badgeId === badgeId)) return false;
     const { current, target } = getBadgeProgress(badgeId, records);
     return current >= target;
+  });
+}
+
+/** A badge with its unlock instant, or with its progress while it is locked. */
+export type BadgeStatus =
+  | { badgeId: BadgeId; isLocked: false; unlockedAt: string }
+  | { badgeId: BadgeId; isLocked: true; progress: BadgeProgress };
+
+export function getBadgeStatuses(
+  records: ActivityRecords,
+  badgeUnlocks: readonly BadgeUnlock[],
+): BadgeStatus[] {
+  return BADGE_IDS.map((badgeId) => {
+    const unlock = badgeUnlocks.find((candidate) => candidate.badgeId === badgeId);
+    return unlock
+      ? { ...unlock, isLocked: false }
+      : { badgeId, isLocked: true, progress: getBadgeProgress(badgeId, records) };
   });
 }

@@ -3,6 +3,10 @@ import type { PenaltyAttempt } from './penalty';
 
 export const READINESS_ATTEMPT_COUNT = 20;
 export const FORM_RATING_COUNT = 5;
+export const FORM_WEIGHTS = { rating: 0.5, focus: 0.25, readiness: 0.25 };
+export const MAX_CYCLE_POINTS = 50;
+export const MAX_CALM_GAIN = 5;
+export const POINTS_PER_CALM_STEP = 10;
 
 // Larger than the floating-point error of any score, and smaller than any real difference.
 const ROUNDING_EPSILON = 1e-9;
@@ -26,8 +30,8 @@ export function calculateSessionPoints({ cyclesDone, calmBefore, calmAfter }: Sc
 } {
   const calmGain = calmBefore === null || calmAfter === null ? 0 : calmAfter - calmBefore;
   return {
-    cyclePoints: (cyclesDone / FOCUS_CYCLE_COUNT) * 50,
-    calmPoints: Math.min(Math.max(calmGain, 0), 5) * 10,
+    cyclePoints: (cyclesDone / FOCUS_CYCLE_COUNT) * MAX_CYCLE_POINTS,
+    calmPoints: Math.min(Math.max(calmGain, 0), MAX_CALM_GAIN) * POINTS_PER_CALM_STEP,
   };
 }
 
@@ -40,6 +44,11 @@ export function calculateFocusScore(focusSessions: readonly ScoredSession[]): nu
   );
 }
 
+/** The share of the scoring rate that counts towards readiness: 1 at pressure 10. */
+export function calculatePressureFactor(meanPressure: number): number {
+  return 0.7 + 0.03 * meanPressure;
+}
+
 export function calculatePenaltyReadiness(
   attemptsOldestFirst: readonly Pick<PenaltyAttempt, 'outcome' | 'pressure'>[],
 ): number | null {
@@ -47,7 +56,10 @@ export function calculatePenaltyReadiness(
   const meanPressure = calculateMean(attempts.map(({ pressure }) => pressure));
   if (meanPressure === null) return null;
   const scoredCount = attempts.filter(({ outcome }) => outcome === 'scored').length;
-  return Math.min(100, (scoredCount / attempts.length) * 100 * (0.7 + 0.03 * meanPressure));
+  return Math.min(
+    100,
+    (scoredCount / attempts.length) * 100 * calculatePressureFactor(meanPressure),
+  );
 }
 
 /** The rating part of the form score, from 10 to 100. */
@@ -65,9 +77,9 @@ export function calculateFormScore({
   penaltyReadiness: number | null;
 }): number | null {
   const parts = [
-    { score: calculateRatingScore(ratingsOldestFirst), weight: 0.5 },
-    { score: focusScore, weight: 0.25 },
-    { score: penaltyReadiness, weight: 0.25 },
+    { score: calculateRatingScore(ratingsOldestFirst), weight: FORM_WEIGHTS.rating },
+    { score: focusScore, weight: FORM_WEIGHTS.focus },
+    { score: penaltyReadiness, weight: FORM_WEIGHTS.readiness },
   ];
   let weightedSum = 0;
   let totalWeight = 0;
