@@ -1,0 +1,60 @@
+import { memo, type ReactElement } from 'react';
+import type { Progress } from '../../domain/progress';
+import { SectionLabel } from '../ui/SectionLabel';
+import { ComparisonCard } from './ComparisonCard';
+import { FormCard } from './FormCard';
+import { GoalMap } from './GoalMap';
+import { GoalsHitCard } from './GoalsHitCard';
+import { InsightCards } from './InsightCards';
+import { LineChart } from './LineChart';
+import { PositionChart } from './PositionChart';
+import { ScoreTiles } from './ScoreTiles';
+
+type Props = { progress: Progress };
+
+export const ProgressReport = memo(function ProgressReport({ progress }: Props): ReactElement {
+  return (
+    <>
+      <FormCard progress={progress} />
+      <ScoreTiles progress={progress} />
+      <LineChart
+        title="Match rating"
+        points={progress.ratingSeries}
+        maximum={10}
+        color="accentText"
+        emptyMessage="Log a match in your journal to start this line."
+      />
+
+      <SectionLabel text="Insights" />
+      <InsightCards topImproveArea={progress.topImproveArea} moodTrend={progress.moodTrend} />
+
+      <SectionLabel text="From the spot" />
+      <LineChart
+        title="Penalty readiness"
+        points={progress.readinessSeries}
+        maximum={100}
+        color="statusSuccess"
+        emptyMessage="Take a penalty to start this line and your goal map."
+      />
+      {progress.attemptCount > 0 && (
+        <GoalMap tallies={progress.zoneTallies} attemptCount={progress.attemptCount} />
+      )}
+
+      <SectionLabel text="On the pitch" />
+      <PositionChart shares={progress.positionSplit} />
+      <GoalsHitCard counts={progress.goalResultCounts} />
+      <ComparisonCard
+        title="Warm-up and rating"
+        preparationName="warm-up"
+        color="statusWarning"
+        comparison={progress.warmupComparison}
+      />
+      <ComparisonCard
+        title="Focus and rating"
+        preparationName="focus session"
+        color="focusAccent"
+        comparison={progress.focusComparison}
+      />
+    </>
+  );
+});
