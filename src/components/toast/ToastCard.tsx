@@ -1,34 +1,40 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BADGES } from '../../domain/badges';
 import type { Toast } from '../../store/appState';
 import { colors, getTint } from '../../theme/colors';
 import { commonStyles } from '../../theme/commonStyles';
 import { radii, spacing } from '../../theme/metrics';
-import { BADGE_EMBLEMS, BadgeShield } from '../badges/BadgeShield';
+import { MAX_DISPLAY_TEXT_SCALE } from '../../theme/typography';
+import { BadgeBurst } from '../badges/BadgeBurst';
+import { BADGE_EMBLEMS } from '../badges/BadgeShield';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { Touchable } from '../ui/Touchable';
 
 type Props = { toast: Toast; onDismiss: () => void };
 
 export function ToastCard({ toast, onDismiss }: Props): ReactElement {
   if (toast.type === 'badge') {
-    const { name } = BADGES[toast.badgeId];
+    const { name, condition } = BADGES[toast.badgeId];
+    const { color } = BADGE_EMBLEMS[toast.badgeId];
     return (
       <Touchable
         role="alert"
         label={`Badge unlocked: ${name}`}
+        accessibilityHint={condition}
         onPress={onDismiss}
-        style={styles.card}
+        style={[styles.card, styles.badgeCard, { borderColor: getTint(color, 0.6) }]}
       >
-        <ListRow
-          leading={<BadgeShield badgeId={toast.badgeId} size={44} />}
-          overline="Badge unlocked"
-          overlineColor={BADGE_EMBLEMS[toast.badgeId].color}
-          title={name}
-        />
+        <View style={styles.badgeContent}>
+          <BadgeBurst badgeId={toast.badgeId} size={56} />
+          <View style={commonStyles.fill}>
+            <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}>
+              Badge unlocked
+            </AppText>
+            <AppText variant="heading">{name}</AppText>
+          </View>
+        </View>
       </Touchable>
     );
   }
@@ -58,5 +64,16 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.controlBackground,
     boxShadow: `0 8px 24px ${getTint('shadow', 0.5)}`,
+  },
+  badgeCard: { paddingHorizontal: 0, paddingVertical: 0, borderWidth: 1 },
+  // Clips the rays. It has the card's padding, so that they reach the border.
+  badgeContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card - 1,
+    overflow: 'hidden',
   },
 });
