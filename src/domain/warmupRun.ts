@@ -13,9 +13,21 @@ export const warmupRunSchema = v.object({
 });
 export type WarmupRun = v.InferOutput<typeof warmupRunSchema>;
 
-/** A run in progress. It is stored so that the timer survives the process. */
+/** A `checkpoint` records a clock reading, so that the time up to it survives a clock set back. */
+const warmupEventSchema = v.object({
+  type: v.picklist(['pause', 'resume', 'skip', 'stop', 'checkpoint']),
+  at: instantSchema,
+});
+export type WarmupEventType = v.InferOutput<typeof warmupEventSchema>['type'];
+
+/**
+ * A run in progress. It is stored so that the timer survives the process. `startedAt` is the end of
+ * the lead-in, and `events` are in the order in which they occurred.
+ */
 export const activeWarmupSchema = v.object({
   ...v.pick(warmupRunSchema, ['id', 'routineId', 'planId', 'startedAt']).entries,
-  events: v.array(v.object({ type: v.picklist(['pause', 'resume', 'skip']), at: instantSchema })),
+  events: v.array(warmupEventSchema),
 });
 export type ActiveWarmup = v.InferOutput<typeof activeWarmupSchema>;
+
+export type WarmupOutcome = 'completed' | 'stopped' | 'finishedAway';
