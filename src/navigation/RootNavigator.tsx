@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReduceMotion } from '../hooks/useReduceMotion';
+import { useWarmupSummaryRedirect } from '../hooks/useWarmupSummaryRedirect';
+import { useWarmupTicker } from '../hooks/useWarmupTicker';
 import { AboutScreen } from '../screens/stack/AboutScreen';
 import { FocusSessionScreen } from '../screens/stack/FocusSessionScreen';
 import { FocusSetupScreen } from '../screens/stack/FocusSetupScreen';
@@ -25,6 +27,22 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DarkTheme.colors, background: colors.screenBackground },
 };
 
+/** Separate from the navigators, so that a change to the run does not re-render them. */
+function WarmupEffects(): null {
+  useWarmupTicker();
+  useWarmupSummaryRedirect();
+  return null;
+}
+
+function TabsScreen(): ReactElement {
+  return (
+    <>
+      <TabNavigator />
+      <WarmupEffects />
+    </>
+  );
+}
+
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReduceMotion();
   return (
@@ -32,7 +50,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tabs" component={TabsScreen} />
         <Stack.Screen name="Match" component={MatchScreen} />
         <Stack.Screen name="WarmupPicker" component={WarmupPickerScreen} />
         <Stack.Screen name="FocusSetup" component={FocusSetupScreen} />

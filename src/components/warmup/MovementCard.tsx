@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WarmupPhase } from '../../domain/warmupRoutines';
+import { colors } from '../../theme/colors';
+import { commonStyles } from '../../theme/commonStyles';
+import { radii, spacing } from '../../theme/metrics';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ConeDiagram } from './ConeDiagram';
+import { FIGURE_ANIMATIONS } from './figurePoses';
+import { FigureScene } from './FigureScene';
+import { SCENE_SIZE } from './scene';
+
+type Props = { phase: WarmupPhase; isPlaying: boolean };
+
+/** The phase's instruction beside a demonstration of it. */
+export function MovementCard({ phase: { movement, instruction }, isPlaying }: Props): ReactElement {
+  return (
+    <Card style={[commonStyles.row, styles.card]}>
+      <View aria-hidden testID="movement-scene" style={styles.scene}>
+        {movement === 'cut' ? (
+          <ConeDiagram isPlaying={isPlaying} />
+        ) : (
+          <FigureScene animation={FIGURE_ANIMATIONS[movement]} isPlaying={isPlaying} />
+        )}
+      </View>
+      <AppText variant="large" style={commonStyles.fill}>
+        {instruction}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xs, paddingRight: spacing.md },
+  scene: {
+    width: SCENE_SIZE,
+    height: SCENE_SIZE,
+    borderRadius: radii.card - spacing.xs,
+    backgroundColor: colors.screenBackground,
+    overflow: 'hidden',
+  },
+});
