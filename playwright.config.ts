@@ -26,7 +26,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `http-server dev/dist -a localhost -p ${PREVIEW_PORT} -c-1 -s`,
+    command: `expo serve dev/dist --port ${PREVIEW_PORT}`,
     url: baseURL,
   },
   projects: [
