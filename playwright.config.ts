@@ -27,6 +27,7 @@ export default defineConfig({
   },
   webServer: {
     command: `expo serve dev/dist --port ${PREVIEW_PORT}`,
+    env: { EXPO_NO_TELEMETRY: '1' },
     url: baseURL,
   },
   projects: [

@@ -32,7 +32,7 @@ const STATEMENTS = [
     icon: 'medkit',
     color: 'statusWarning',
     title: 'Listen to your body',
-    text: 'The routines are general guidance. They make no claim to prevent injury or improve performance. Stop if anything hurts.',
+    text: 'The routines are general guidance. They make no claim to prevent injury or improve performance. If anything hurts, stop and rest.',
   },
 ] as const;
 
@@ -49,8 +49,8 @@ export function AboutScreen(): ReactElement {
         <AppText variant="display">Floodlit</AppText>
         <Tag text={`Version ${version}`} color="accentText" />
         <AppText color="mutedText" isCentered>
-          Your matchday companion. Plan, warm up, focus, rehearse penalties, then learn from every
-          match.
+          Your matchday companion: plan, warm up and focus before the match, and learn from it
+          after.
         </AppText>
       </View>
       {STATEMENTS.map(({ icon, color, title, text }) => (
