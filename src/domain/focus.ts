@@ -21,3 +21,23 @@ export const focusSessionSchema = v.object({
   createdAt: instantSchema,
 });
 export type FocusSession = v.InferOutput<typeof focusSessionSchema>;
+
+type FocusModeDetails = {
+  name: string;
+  description: string;
+  seconds: readonly [inhale: number, hold: number, exhale: number];
+};
+
+export const FOCUS_MODE_DETAILS: Record<FocusMode, FocusModeDetails> = {
+  calm: { name: 'Calm', description: 'A long breath out to settle nerves', seconds: [4, 4, 6] },
+  confidence: {
+    name: 'Confidence',
+    description: 'A brisk, even rhythm to stand tall',
+    seconds: [4, 2, 4],
+  },
+  firstActions: {
+    name: 'First Actions',
+    description: 'Picture your first touch, duel and call',
+    seconds: [4, 4, 4],
+  },
+};

@@ -38,9 +38,16 @@ export const penaltyAttemptSchema = v.object({
 });
 export type PenaltyAttempt = v.InferOutput<typeof penaltyAttemptSchema>;
 
+type Scenario = (typeof SCENARIOS)[number];
 export type Side = (typeof SIDES)[number];
 export type PenaltyShot = Pick<PenaltyAttempt, 'zone' | 'power' | 'pressure' | 'keeperRead'>;
+/** What the player chooses before a shot. */
+export type PenaltySetup = PenaltyShot & Pick<PenaltyAttempt, 'scenario'>;
 export type PenaltyResult = Pick<PenaltyAttempt, 'keeperDive' | 'outcome'>;
+
+export function getZoneSide(zone: number): Side {
+  return SIDES[zone % 3] ?? 'centre';
+}
 
 /** The probability, from 0 to 1, that the shot is off target. */
 export function calculateMissChance({
@@ -71,6 +78,24 @@ export function simulatePenalty(shot: PenaltyShot, random: () => number): Penalt
   if (isMissed) return { keeperDive: firstDive, outcome: 'missed' };
 
   const keeperDive = shot.keeperRead === firstDive ? rerollDive(firstDive, random()) : firstDive;
-  const isSaved = keeperDive === SIDES[shot.zone % 3] && shot.power < UNSAVEABLE_POWER;
+  const isSaved = keeperDive === getZoneSide(shot.zone) && shot.power < UNSAVEABLE_POWER;
   return { keeperDive, outcome: isSaved ? 'saved' : 'scored' };
+}
+
+/** The scenario does not enter the simulation: it only presets the pressure. */
+export const SCENARIO_DETAILS: Record<
+  Scenario,
+  { name: string; shortName: string; pressure: number }
+> = {
+  friendly: { name: 'Friendly', shortName: 'Friendly', pressure: 2 },
+  league: { name: 'League match', shortName: 'League', pressure: 5 },
+  shootout: { name: 'Cup shootout', shortName: 'Shootout', pressure: 8 },
+  lastMinute: { name: 'Last-minute equaliser', shortName: 'Last minute', pressure: 10 },
+};
+
+export const PRE_SHOT_BREATH_MS = 2000;
+
+/** From 1,100 ms at power 1 to 380 ms at power 10. */
+export function getFlightDurationMs(power: number): number {
+  return 1180 - 80 * power;
 }
