@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
@@ -20,6 +21,11 @@ export const calendarDateSchema = v.custom<string>(
   (input) =>
     typeof input === 'string' && CALENDAR_DATE_PATTERN.test(input) && isValid(parseISO(input)),
 );
+
+/** The local calendar date of `date`, as `YYYY-MM-DD`. */
+export function toCalendarDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
 
 export function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));

@@ -40,6 +40,13 @@ export const MOOD_LABELS: Record<Mood, string> = {
 };
 
 export const GOAL_RESULTS = ['yes', 'partly', 'no'] as const;
+export type GoalResult = (typeof GOAL_RESULTS)[number];
+
+export const GOAL_RESULT_LABELS: Record<GoalResult, string> = {
+  yes: 'Yes',
+  partly: 'Partly',
+  no: 'No',
+};
 
 const teamGoalsSchema = createIntegerSchema(0, MAX_TEAM_GOALS);
 
@@ -67,6 +74,7 @@ export const journalEntrySchema = v.pipe(
   v.check((entry) => hasReflection(entry)),
 );
 export type JournalEntry = v.InferOutput<typeof journalEntrySchema>;
+export type FinalScore = NonNullable<JournalEntry['finalScore']>;
 
 /** Oldest first: by match date, then by the linked plan's kickoff, or `createdAt` with no plan. */
 export function sortJournalEntries(

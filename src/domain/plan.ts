@@ -8,6 +8,14 @@ export const NOTE_MAX_LENGTH = 200;
 
 export const INTENSITIES = [1, 2, 3, 4, 5];
 
+export const INTENSITY_LABELS: Record<number, string> = {
+  1: 'Easy',
+  2: 'Light',
+  3: 'Steady',
+  4: 'High',
+  5: 'All out',
+};
+
 export const IMPROVE_AREAS = [
   'passing',
   'firstTouch',

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { DraftRecovery } from '../components/editor/DraftRecovery';
 import { BadgesScreen } from '../screens/tabs/BadgesScreen';
 import { HomeScreen } from '../screens/tabs/HomeScreen';
 import { JournalScreen } from '../screens/tabs/JournalScreen';
@@ -12,12 +13,18 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Prepare" component={PrepareScreen} />
-      <Tab.Screen name="Journal" component={JournalScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
-      <Tab.Screen name="Badges" component={BadgesScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Prepare" component={PrepareScreen} />
+        <Tab.Screen name="Journal" component={JournalScreen} />
+        <Tab.Screen name="Progress" component={ProgressScreen} />
+        <Tab.Screen name="Badges" component={BadgesScreen} />
+      </Tab.Navigator>
+      <DraftRecovery />
+    </>
   );
 }

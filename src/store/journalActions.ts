@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Collections } from '../domain/collections';
 import { type JournalEntry, journalEntrySchema } from '../domain/journal';
 import { applyPlanStatuses } from '../domain/planSchedule';
 import { removeRecords, upsertRecord } from '../domain/records';
@@ -7,34 +8,41 @@ import type { ActionContext } from './persistence';
 export type JournalEntryInput = Omit<JournalEntry, 'createdAt' | 'updatedAt'>;
 
 export type JournalActions = {
-  /** Creates or replaces the entry with `input.id`. */
+  /** Creates or replaces the entry with `input.id`. A `planId` that matches no plan is dropped. */
   saveJournalEntry: (input: JournalEntryInput) => Promise<boolean>;
   deleteJournalEntry: (entryId: string) => Promise<boolean>;
 };
 
 export function createJournalActions({ services, save }: ActionContext): JournalActions {
   function saveEntries(
-    updateEntries: (entries: readonly JournalEntry[], now: Date) => readonly JournalEntry[],
+    updateEntries: (
+      current: Pick<Collections, 'journalEntries' | 'plans'>,
+      now: Date,
+    ) => readonly JournalEntry[],
   ): Promise<boolean> {
     return save(['journalEntries', 'plans'], (current) => {
       const now = services.clock.getNow();
-      const journalEntries = updateEntries(current.journalEntries, now);
+      const journalEntries = updateEntries(current, now);
       return { journalEntries, plans: applyPlanStatuses(current.plans, journalEntries, now) };
     });
   }
 
   return {
     saveJournalEntry: (input) =>
-      saveEntries((entries, now) => {
+      saveEntries(({ journalEntries, plans }, now) => {
+        const storedEntry = journalEntries.find(({ id }) => id === input.id);
         const entry = v.parse(journalEntrySchema, {
           ...input,
-          createdAt: entries.find(({ id }) => id === input.id)?.createdAt ?? now.toISOString(),
+          planId: plans.find(({ id }) => id === input.planId)?.id,
+          createdAt: storedEntry?.createdAt ?? now.toISOString(),
           updatedAt: now.toISOString(),
         });
-        return upsertRecord(entries, entry);
+        return upsertRecord(journalEntries, entry);
       }),
 
     deleteJournalEntry: (entryId) =>
-      saveEntries((entries) => removeRecords(entries, ({ id }) => id === entryId)),
+      saveEntries(({ journalEntries }) =>
+        removeRecords(journalEntries, ({ id }) => id === entryId),
+      ),
   };
 }

@@ -1,7 +1,58 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/ui/Screen';
-import { StackHeader } from '../../components/ui/StackHeader';
+import { EditorShell } from '../../components/editor/EditorShell';
+import { JournalFields } from '../../components/journal/JournalFields';
+import { ShareEntryButton } from '../../components/journal/ShareEntryButton';
+import {
+  createJournalFormSchema,
+  getNewEntryValues,
+  getStoredEntryValues,
+  toEntryContent,
+} from '../../domain/journalForm';
+import { useActions, useServices } from '../../hooks/useAppStore';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useInitialState } from '../../hooks/useInitialState';
+import type { StackScreenProps } from '../../navigation/routes';
 
-export function JournalEditorScreen(): ReactElement {
-  return <Screen header={<StackHeader title="JournalEditor" />}>{null}</Screen>;
+export function JournalEditorScreen({
+  navigation,
+  route,
+}: StackScreenProps<'JournalEditor'>): ReactElement {
+  const { clock, createId } = useServices();
+  const { saveJournalEntry, deleteJournalEntry } = useActions();
+
+  const { recordId, storedEntry, initialValues } = useInitialState((state) => {
+    const { entryId, draftId, planId } = route.params ?? {};
+    const id = entryId ?? draftId ?? createId();
+    const entry = state.journalEntries.find((record) => record.id === id);
+    const plan = state.plans.find((record) => record.id === planId);
+    return {
+      recordId: id,
+      storedEntry: entry,
+      initialValues: entry
+        ? getStoredEntryValues(entry)
+        : getNewEntryValues(plan, state, clock.getNow()),
+    };
+  });
+  const schema = createJournalFormSchema(storedEntry, clock.getNow);
+  const editorForm = useEditorForm({ editor: 'journal', recordId, schema, initialValues });
+
+  return (
+    <EditorShell
+      editorForm={editorForm}
+      title={storedEntry ? 'Edit entry' : 'New entry'}
+      headerAction={storedEntry && <ShareEntryButton form={editorForm.form} />}
+      saveRecord={(values) => saveJournalEntry({ id: recordId, ...toEntryContent(values) })}
+      navigateAfterSave={navigation.goBack}
+      deletion={
+        storedEntry && {
+          title: 'Delete this entry?',
+          message: 'Its rating and notes go for good. Your plans and badges stay.',
+          deleteRecord: () => deleteJournalEntry(recordId),
+          navigateAfterDelete: navigation.goBack,
+        }
+      }
+    >
+      <JournalFields form={editorForm.form} entryId={recordId} />
+    </EditorShell>
+  );
 }

@@ -1,0 +1,98 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MOOD_LABELS } from '../../domain/journal';
+import type { JournalListItem } from '../../domain/journalList';
+import { useServices } from '../../hooks/useAppStore';
+import { type ColorName, getTint } from '../../theme/colors';
+import { commonStyles } from '../../theme/commonStyles';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { MAX_DISPLAY_TEXT_SCALE } from '../../theme/typography';
+import { formatTime } from '../../utils/formatDate';
+import { formatEntryTitle, formatFinalScore } from '../../utils/formatJournalEntry';
+import { AppText } from '../ui/AppText';
+import { TouchableCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { MoodFace } from './MoodFace';
+
+const EXCERPT_LINE_COUNT = 2;
+
+function getRatingColor(rating: number): ColorName {
+  if (rating >= 7) return 'statusSuccess';
+  return rating >= 5 ? 'statusWarning' : 'accentText';
+}
+
+/** The day and, where it has several matches, the kickoff time or the match number. */
+function formatMatchDay(
+  { entry, plan, matchNumber }: JournalListItem,
+  uses24HourClock: boolean,
+): string {
+  const day = format(parseISO(entry.matchDate), 'EEE d MMM');
+  if (matchNumber === undefined) return day;
+  return plan
+    ? `${day} ${formatTime(new Date(plan.kickoffAt), uses24HourClock)}`
+    : `${day} · Match ${matchNumber}`;
+}
+
+type Props = JournalListItem & { onOpen: (entryId: string) => void };
+
+export const JournalEntryCard = memo(function JournalEntryCard({
+  onOpen,
+  ...item
+}: Props): ReactElement {
+  const { clock } = useServices();
+  const { id, matchDate, rating, position, mood, wentWell, improve, finalScore } = item.entry;
+  const title = formatEntryTitle(matchDate, item.plan);
+  const matchDay = formatMatchDay(item, clock.uses24HourClock());
+  const ratingColor = getRatingColor(rating);
+  return (
+    <TouchableCard
+      label={`${title}, ${matchDay}, rated ${rating}, ${MOOD_LABELS[mood]}`}
+      onPress={() => onOpen(id)}
+      style={styles.card}
+    >
+      <ListRow
+        leading={
+          <View
+            style={[
+              commonStyles.centered,
+              styles.rating,
+              { backgroundColor: getTint(ratingColor) },
+            ]}
+          >
+            <AppText variant="title" color={ratingColor}>
+              {rating}
+            </AppText>
+          </View>
+        }
+        title={title}
+        subtitle={`${matchDay} · ${position}`}
+        trailing={
+          <View style={styles.mood}>
+            <MoodFace mood={mood} size={24} />
+            <AppText
+              variant="caption"
+              color="mutedText"
+              maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}
+              style={styles.moodLabel}
+            >
+              {MOOD_LABELS[mood]}
+            </AppText>
+          </View>
+        }
+      />
+      <AppText color="mutedText" numberOfLines={EXCERPT_LINE_COUNT}>
+        {finalScore && <AppText variant="bodyBold">{`${formatFinalScore(finalScore)}  `}</AppText>}
+        {wentWell || improve}
+      </AppText>
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  rating: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.input },
+  mood: { minWidth: sizes.touchTarget, alignItems: 'center', gap: 2 },
+  moodLabel: { fontSize: 11 },
+});

@@ -1,0 +1,41 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type * as v from 'valibot';
+import { type EditorDraft, restoreDraftValues } from '../domain/editorDraft';
+import { useInitialState } from './useInitialState';
+
+type EditorFormOptions<Values extends FieldValues> = {
+  editor: EditorDraft['editor'];
+  recordId: string;
+  schema: v.GenericSchema<Values>;
+  initialValues: Partial<Values>;
+};
+
+export type EditorForm<Values extends FieldValues> = {
+  editor: EditorDraft['editor'];
+  recordId: string;
+  isRestoredFromDraft: boolean;
+  form: UseFormReturn<Values>;
+};
+
+/** A form that starts from the stored draft of `recordId`, or from `initialValues` without one. */
+export function useEditorForm<Values extends FieldValues>(
+  options: EditorFormOptions<Values>,
+): EditorForm<Values> {
+  const { editor, recordId, schema, initialValues } = options;
+  const { defaultValues, isRestoredFromDraft } = useInitialState(({ editorDrafts }) => {
+    const draft = editorDrafts.find(({ id }) => id === recordId);
+    return {
+      defaultValues: restoreDraftValues(schema, initialValues, draft) as DefaultValues<Values>,
+      isRestoredFromDraft: draft !== undefined,
+    };
+  });
+  const form = useForm<Values>({
+    defaultValues,
+    resolver: valibotResolver(schema),
+    mode: 'onChange',
+    // Without this, the resolver skips a rule across fields while any single field is invalid.
+    criteriaMode: 'all',
+  });
+  return { editor, recordId, isRestoredFromDraft, form };
+}
