@@ -1,38 +1,48 @@
 import type { KeyValueStorage } from '../src/services/services';
+import { createFaultInjector, type FaultControls } from './storageFaults';
 
-export type MemoryStorage = KeyValueStorage & {
-  /** What a new process would find. */
-  values: Map<string, string>;
-  /** Rejects writes to `key`, or to every key, until `acceptWrites`. */
-  rejectWrites: (key?: string) => void;
-  acceptWrites: () => void;
-};
+const MAX_READABLE_LENGTH = 2 * 1024 * 1024;
 
-export function createMemoryStorage(initialValues: Record<string, string> = {}): MemoryStorage {
+export type MemoryStorage = KeyValueStorage &
+  FaultControls & {
+    /** What a new process would find. */
+    values: Map<string, string>;
+  };
+
+/**
+ * AsyncStorage as it behaves on Android: a rejected write changes nothing, a value over 2 MB is
+ * stored and then fails every read, and a write that would exceed `maxTotalLength` is rejected.
+ */
+export function createMemoryStorage(
+  initialValues: Record<string, string> = {},
+  maxTotalLength = Infinity,
+): MemoryStorage {
   const values = new Map(Object.entries(initialValues));
-  let isWriteRejected = (_key: string): boolean => false;
-
-  function checkWrite(key: string): void {
-    if (isWriteRejected(key)) throw new Error(`Injected write failure: key=${key}`);
-  }
+  const { controls, checkRead, checkWrite } = createFaultInjector();
 
   return {
+    ...controls,
     values,
-    getAllKeys: async () => [...values.keys()],
-    getItem: async (key) => values.get(key) ?? null,
+    async getAllKeys() {
+      checkRead('*');
+      return [...values.keys()];
+    },
+    async getItem(key) {
+      checkRead(key);
+      const value = values.get(key) ?? '';
+      if (value.length > MAX_READABLE_LENGTH) throw new Error(`Row too big to read: key=${key}`);
+      return value || null;
+    },
     async setItem(key, value) {
-      checkWrite(key);
+      await checkWrite(key);
+      const nextValues = [...new Map(values).set(key, value).values()];
+      const totalLength = nextValues.reduce((sum, { length }) => sum + length, 0);
+      if (totalLength > maxTotalLength) throw new Error(`Database is full: key=${key}`);
       values.set(key, value);
     },
     async removeItem(key) {
-      checkWrite(key);
+      await checkWrite(key);
       values.delete(key);
-    },
-    rejectWrites(rejectedKey) {
-      isWriteRejected = (key) => rejectedKey === undefined || key === rejectedKey;
-    },
-    acceptWrites() {
-      isWriteRejected = () => false;
     },
   };
 }
