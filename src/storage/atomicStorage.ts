@@ -1,67 +1,68 @@
 import * as v from 'valibot';
 import type { GuardedStorage } from './guardedStorage';
-import { StorageError } from './storageError';
-import { getUndoKey, TRANSACTION_KEY, UNDO_KEY_PREFIX } from './storageKeys';
+import { ignoreStorageError } from './storageError';
+import { DELETION_KEY, getUndoKey, TRANSACTION_KEY, UNDO_KEY_PREFIX } from './storageKeys';
 
 export type KeyChange = { key: string; previousText: string | null; text: string };
 
 export type AtomicStorage = {
-  listKeys: () => Promise<string[]>;
   read: (key: string) => Promise<string | null>;
   /** Stores all of `changes` or none, even if the process dies between two writes. */
-  write: (changes: KeyChange[]) => Promise<void>;
+  write: (changes: readonly KeyChange[]) => Promise<void>;
   /** Removes every key or none, even if the process dies between two removals. */
   clear: () => Promise<void>;
-  /** Completes the clean-up that a failed or interrupted operation left. */
+  /** Completes a failed or interrupted rollback or deletion. Reads already show its result. */
   repair: () => Promise<void>;
 };
+
+type TextsByKey = Map<string, string | null>;
+
+/** AsyncStorage on iOS keeps a value of up to this length in its manifest, a longer one in a file. */
+const MAX_INLINE_LENGTH = 1024;
 
 const markerSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.variant('type', [
-    v.object({ type: v.literal('clear') }),
-    v.object({
-      type: v.literal('write'),
-      keys: v.array(v.object({ key: v.string(), hasUndoCopy: v.boolean() })),
-    }),
-  ]),
+  v.array(v.object({ key: v.string(), hasUndoCopy: v.boolean() })),
 );
 
-type PreviousTexts = Map<string, string | null>;
-
-/** Clean-up that has to succeed before the next write. Reads already show its result. */
-type PendingRepair =
-  | { type: 'none' }
-  | { type: 'clear' }
-  | { type: 'removeMarker' }
-  | { type: 'rollBack'; previousTexts: PreviousTexts };
+/** iOS deletes a value's file before it writes the manifest that holds the shorter value. */
+function isAtomicWrite({ previousText, text }: KeyChange): boolean {
+  return text.length > MAX_INLINE_LENGTH || (previousText ?? '').length <= MAX_INLINE_LENGTH;
+}
 
 /**
- * Adds transactions to a key-value store with an undo log. A write of several keys copies their
- * previous texts to undo keys, stores a marker, stores the new texts and commits by removing the
- * marker. Calls must not overlap.
+ * Adds transactions to a key-value store with an undo log. A transaction copies the previous texts
+ * to undo keys, stores a marker, stores the new texts and commits by removing the marker. Calls
+ * must not overlap.
  */
 export function createAtomicStorage(storage: GuardedStorage): AtomicStorage {
-  let pendingRepair: PendingRepair | undefined;
+  /** What an uncommitted transaction has to restore. `undefined` until the marker is read. */
+  let rollbackTexts: TextsByKey | undefined;
 
-  async function readInterruptedTransaction(): Promise<PendingRepair> {
-    const marker = v.safeParse(markerSchema, await storage.read(TRANSACTION_KEY));
-    if (!marker.success) return { type: 'none' };
-    if (marker.output.type === 'clear') return { type: 'clear' };
-
-    const previousTexts: PreviousTexts = new Map();
-    for (const { key, hasUndoCopy } of marker.output.keys) {
-      const text = hasUndoCopy ? await storage.read(getUndoKey(key)) : null;
-      if (hasUndoCopy && text === null) throw new StorageError('readFailed', getUndoKey(key));
-      previousTexts.set(key, text);
-    }
-    return { type: 'rollBack', previousTexts };
+  async function isDeletionPending(): Promise<boolean> {
+    return (await storage.listKeys()).includes(DELETION_KEY);
   }
 
-  async function getPendingRepair(): Promise<PendingRepair> {
-    pendingRepair ??= await readInterruptedTransaction();
-    return pendingRepair;
+  async function getRollbackTexts(): Promise<TextsByKey> {
+    if (rollbackTexts) return rollbackTexts;
+    const marker = v.safeParse(markerSchema, await storage.read(TRANSACTION_KEY));
+    const texts: TextsByKey = new Map();
+    for (const { key, hasUndoCopy } of marker.success ? marker.output : []) {
+      texts.set(key, hasUndoCopy ? await storage.read(getUndoKey(key)) : null);
+    }
+    rollbackTexts = texts;
+    return texts;
+  }
+
+  /** A rollback stores the marker again, because iOS forgets a key whose removal was rejected. */
+  async function writeUnderMarker(texts: TextsByKey, previousTexts: TextsByKey): Promise<void> {
+    const marker = [...previousTexts].map(([key, text]) => ({ key, hasUndoCopy: text !== null }));
+    rollbackTexts = previousTexts;
+    await storage.write(TRANSACTION_KEY, JSON.stringify(marker));
+    for (const [key, text] of texts) await storage.write(key, text);
+    await storage.write(TRANSACTION_KEY, null);
+    rollbackTexts = new Map();
   }
 
   async function removeUndoCopies(): Promise<void> {
@@ -70,71 +71,73 @@ export function createAtomicStorage(storage: GuardedStorage): AtomicStorage {
     }
   }
 
-  async function writeUndoCopies(previousTexts: PreviousTexts): Promise<void> {
-    for (const [key, text] of previousTexts) {
-      if (text !== null) await storage.write(getUndoKey(key), text);
-    }
-  }
-
-  async function writeTexts(texts: PreviousTexts, previousTexts: PreviousTexts): Promise<void> {
-    const needsMarker = texts.size > 1;
-    if (needsMarker) {
-      const keys = [...previousTexts].map(([key, text]) => ({ key, hasUndoCopy: text !== null }));
-      await storage.write(TRANSACTION_KEY, JSON.stringify({ type: 'write', keys }));
-    }
-    for (const [key, text] of texts) await storage.write(key, text);
-    if (needsMarker) await storage.write(TRANSACTION_KEY, null);
-  }
-
   async function removeAllKeys(): Promise<void> {
+    rollbackTexts = new Map();
     for (const key of await storage.listKeys()) {
-      if (key !== TRANSACTION_KEY) await storage.forceWrite(key, null);
+      if (key !== DELETION_KEY) await storage.forceWrite(key, null);
     }
-    await storage.forceWrite(TRANSACTION_KEY, null);
+    await storage.forceWrite(DELETION_KEY, null);
   }
 
   async function repair(): Promise<void> {
-    const task = await getPendingRepair();
-    if (task.type === 'clear') await removeAllKeys();
-    if (task.type === 'removeMarker') await storage.write(TRANSACTION_KEY, null);
-    if (task.type === 'rollBack') await writeTexts(task.previousTexts, task.previousTexts);
-    pendingRepair = { type: 'none' };
+    if (await isDeletionPending()) await removeAllKeys();
+    const texts = await getRollbackTexts();
+    if (texts.size > 0) await writeUnderMarker(texts, texts);
+    // An undo copy without a marker is ignored, so a failed removal can wait for the next repair.
+    await removeUndoCopies().catch(ignoreStorageError);
+  }
+
+  async function writeTransaction(changes: readonly KeyChange[]): Promise<void> {
+    try {
+      for (const { key, previousText } of changes) {
+        if (previousText !== null) await storage.write(getUndoKey(key), previousText);
+      }
+      await writeUnderMarker(
+        new Map(changes.map(({ key, text }) => [key, text])),
+        new Map(changes.map(({ key, previousText }) => [key, previousText])),
+      );
+    } finally {
+      await repair().catch(ignoreStorageError);
+    }
+  }
+
+  async function writeKey(
+    { key, previousText, text }: KeyChange,
+    writeText: GuardedStorage['write'],
+  ): Promise<void> {
+    try {
+      await writeText(key, text);
+    } catch (error) {
+      // iOS keeps a rejected value in memory, where reads find it and a later write can persist it.
+      // Writing the previous text evicts it, even if that write is rejected too.
+      await storage.write(key, previousText).catch(ignoreStorageError);
+      throw error;
+    }
   }
 
   return {
     repair,
 
-    async listKeys() {
-      return (await getPendingRepair()).type === 'clear' ? [] : storage.listKeys();
-    },
-
     async read(key) {
-      const task = await getPendingRepair();
-      if (task.type === 'clear') return null;
-      const previousText = task.type === 'rollBack' ? task.previousTexts.get(key) : undefined;
-      return previousText === undefined ? storage.read(key) : previousText;
+      if (await isDeletionPending()) return null;
+      const rollbackText = (await getRollbackTexts()).get(key);
+      return rollbackText === undefined ? storage.read(key) : rollbackText;
     },
 
     async write(changes) {
-      if (changes.length === 0) return;
+      const [firstChange] = changes;
+      if (!firstChange) return;
       await repair();
-      const previousTexts = new Map(changes.map(({ key, previousText }) => [key, previousText]));
-      if (changes.length > 1) await writeUndoCopies(previousTexts);
-      // A rejected write can stay in AsyncStorage's cache on iOS, so one key is rolled back too.
-      pendingRepair = { type: 'rollBack', previousTexts };
-      await writeTexts(new Map(changes.map(({ key, text }) => [key, text])), previousTexts);
-      pendingRepair = { type: 'none' };
-      // The write has committed. An undo copy without a marker is ignored and removed later.
-      await removeUndoCopies().catch(() => undefined);
+      if (changes.length > 1 || !isAtomicWrite(firstChange)) await writeTransaction(changes);
+      else await writeKey(firstChange, storage.write);
     },
 
     async clear() {
-      await repair();
-      pendingRepair = { type: 'removeMarker' };
-      await storage.forceWrite(TRANSACTION_KEY, JSON.stringify({ type: 'clear' }));
-      pendingRepair = { type: 'clear' };
+      if (!(await isDeletionPending())) {
+        await writeKey({ key: DELETION_KEY, previousText: null, text: '1' }, storage.forceWrite);
+      }
       // The marker has committed the deletion. The next write or launch resumes a failed removal.
-      await repair().catch(() => undefined);
+      await removeAllKeys().catch(ignoreStorageError);
     },
   };
 }

@@ -3,7 +3,7 @@ import { type CollectionName, RECORD_SCHEMAS, type RecordOf } from '../domain/co
 import { compareStrings } from '../domain/records';
 import { decodePenaltyRow, encodePenaltyRow } from './penaltyRows';
 
-export const DOCUMENT_VERSION = 1;
+const DOCUMENT_VERSION = 1;
 
 /** Android stores a value above about 2 MB, then fails every read of it. */
 export const MAX_DOCUMENT_BYTES = 1_900_000;

@@ -4,7 +4,7 @@ import { KEY_PREFIX } from './storageKeys';
 
 export type GuardedStorage = {
   listKeys: () => Promise<string[]>;
-  /** Resolves to `null` only when `key` was never stored. */
+  /** Resolves to `null` only when `key` is not stored. */
   read: (key: string) => Promise<string | null>;
   /** `null` removes `key`. Rejects while a write could orphan an unreadable value. */
   write: (key: string, text: string | null) => Promise<void>;
@@ -34,15 +34,14 @@ export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
 
   async function read(key: string): Promise<string | null> {
     if (!(await getStoredKeys()).has(key)) return null;
-    try {
-      const text = await storage.getItem(key);
-      if (text === null) throw new Error(`getItem returned null for stored key=${key}`);
-      unreadableKeys.delete(key);
-      return text;
-    } catch (error) {
+    const text = await storage.getItem(key).catch((error: unknown) => {
       unreadableKeys.add(key);
       throw new StorageError('readFailed', key, error);
-    }
+    });
+    if (text === null && unreadableKeys.has(key)) throw new StorageError('readFailed', key);
+    unreadableKeys.delete(key);
+    // With no earlier rejection, `null` means an empty value or a missing file: nothing to protect.
+    return text ?? '';
   }
 
   async function forceWrite(key: string, text: string | null): Promise<void> {

@@ -1,6 +1,19 @@
 import type { CollectionName } from '../domain/collections';
 import type { AtomicStorage } from './atomicStorage';
-import { RECOVERY_KEY_PREFIX } from './storageKeys';
+import { getRecoveryKey } from './storageKeys';
+
+/** The texts under the recovery keys of `name`, oldest first. */
+export async function readRecoveryCopies(
+  storage: AtomicStorage,
+  name: CollectionName,
+): Promise<string[]> {
+  const texts: string[] = [];
+  for (;;) {
+    const text = await storage.read(getRecoveryKey(name, texts.length + 1));
+    if (text === null) return texts;
+    texts.push(text);
+  }
+}
 
 /** Stores `text` under the next free recovery key of `name`, unless one already holds it. */
 export async function storeRecoveryCopy(
@@ -8,10 +21,7 @@ export async function storeRecoveryCopy(
   name: CollectionName,
   text: string,
 ): Promise<void> {
-  for (let copyNumber = 1; ; copyNumber += 1) {
-    const key = `${RECOVERY_KEY_PREFIX}${name}:${copyNumber}`;
-    const storedText = await storage.read(key);
-    if (storedText === text) return;
-    if (storedText === null) return storage.write([{ key, previousText: null, text }]);
-  }
+  const texts = await readRecoveryCopies(storage, name);
+  if (texts.includes(text)) return;
+  await storage.write([{ key: getRecoveryKey(name, texts.length + 1), previousText: null, text }]);
 }

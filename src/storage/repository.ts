@@ -4,8 +4,16 @@ import {
   type Collections,
   EMPTY_COLLECTIONS,
 } from '../domain/collections';
+import { BACKUP_COLLECTION_NAMES } from '../domain/mergeCollections';
+import {
+  findOtherPlanIds,
+  LINKED_COLLECTION_NAMES,
+  type LinkedRecord,
+  unlinkOtherPlans,
+} from '../domain/planLinks';
 import type { KeyValueStorage } from '../services/services';
 import { createAtomicStorage, type KeyChange } from './atomicStorage';
+import type { Backup, RecoveryCopy } from './backupFormat';
 import {
   MAX_DOCUMENT_BYTES,
   type ParsedDocument,
@@ -14,8 +22,8 @@ import {
   sortRecords,
 } from './documentFormat';
 import { createGuardedStorage } from './guardedStorage';
-import { storeRecoveryCopy } from './recoveryCopies';
-import { StorageError } from './storageError';
+import { readRecoveryCopies, storeRecoveryCopy } from './recoveryCopies';
+import { ignoreStorageError, StorageError } from './storageError';
 import { getDocumentKey } from './storageKeys';
 
 export type StorageProblem = {
@@ -28,14 +36,18 @@ export type CollectionsUpdate<Name extends CollectionName> = (
   current: Pick<Collections, Name>,
 ) => Partial<Pick<Collections, NoInfer<Name>>>;
 
+type Snapshot = Omit<Backup, 'createdAt'> & { recoveryCopies: RecoveryCopy[] };
+
 export type Repository = {
-  /** Never rejects: a collection that cannot be read is empty, and is listed in `problems`. */
+  /** A collection that cannot be read is empty, and is listed in `problems`. */
   load: () => Promise<{ collections: Collections; problems: StorageProblem[] }>;
   /** Reads, modifies and writes `names` in one transaction. Rejects with a `StorageError`. */
   update: <Name extends CollectionName>(
     names: readonly Name[],
     getChanges: CollectionsUpdate<Name>,
   ) => Promise<Pick<Collections, Name>>;
+  /** Everything that a backup holds, read with no write in between. */
+  readSnapshot: () => Promise<Snapshot>;
   deleteAll: () => Promise<void>;
 };
 
@@ -71,7 +83,7 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
   }
 
   async function preserveUnparsedText(document: StoredDocument): Promise<void> {
-    if (document.unparsedText === undefined || document.problem === 'newerVersion') return;
+    if (!document.unparsedText || document.problem === 'newerVersion') return;
     await storeRecoveryCopy(storage, document.name, document.unparsedText);
   }
 
@@ -79,15 +91,56 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
     const documents: StoredDocument[] = [];
     const problems: StorageProblem[] = [];
     for (const collectionName of COLLECTION_NAMES) {
-      const document = await readDocument(collectionName).catch(() => undefined);
+      const document = await readDocument(collectionName).catch(ignoreStorageError);
       const type = document ? document.problem : 'unreadable';
       if (document) documents.push(document);
       if (type) problems.push({ collectionName, type });
     }
     // Both steps run again before a write that depends on them, so a failure here loses nothing.
-    await storage.repair().catch(() => undefined);
-    for (const document of documents) await preserveUnparsedText(document).catch(() => undefined);
+    await storage.repair().catch(ignoreStorageError);
+    for (const document of documents)
+      await preserveUnparsedText(document).catch(ignoreStorageError);
     return { collections: toCollections(documents), problems };
+  }
+
+  async function readSnapshot(): Promise<Snapshot> {
+    const documents: StoredDocument[] = [];
+    const incompleteCollections: CollectionName[] = [];
+    const recoveryCopies: RecoveryCopy[] = [];
+    for (const collectionName of BACKUP_COLLECTION_NAMES) {
+      const document = await readDocument(collectionName).catch(ignoreStorageError);
+      const storedCopies = await readRecoveryCopies(storage, collectionName).catch(
+        ignoreStorageError,
+      );
+      if (document) documents.push(document);
+      if (!document || !storedCopies || document.problem === 'newerVersion') {
+        incompleteCollections.push(collectionName);
+      }
+      for (const text of new Set([...(storedCopies ?? []), document?.unparsedText])) {
+        if (text) recoveryCopies.push({ collectionName, text });
+      }
+    }
+    return { collections: toCollections(documents), incompleteCollections, recoveryCopies };
+  }
+
+  /**
+   * Drops a new link to a plan that was deleted while its record was open. A stored link is kept,
+   * because its plan may be in a recovery copy or a backup.
+   */
+  async function removeDanglingLinks(
+    current: Collections,
+    changes: Partial<Collections>,
+  ): Promise<Partial<Collections>> {
+    const entries = [];
+    for (const name of LINKED_COLLECTION_NAMES) {
+      const records = changes[name] ?? [];
+      const storedLinks = current[name].map(({ planId }) => planId);
+      if (findOtherPlanIds(records, storedLinks).length === 0) continue;
+      const plans = changes.plans ?? toCollections([await readDocument('plans')]).plans;
+      const knownPlanIds = [...storedLinks, ...plans.map(({ id }) => id)];
+      entries.push([name, unlinkOtherPlans<LinkedRecord>(records, knownPlanIds)]);
+    }
+    return { ...changes, ...Object.fromEntries(entries) };
   }
 
   async function update<Name extends CollectionName>(
@@ -103,7 +156,8 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
       documents.push(document);
     }
 
-    const changes: Partial<Collections> = getChanges(toCollections(documents));
+    const current = toCollections(documents);
+    const changes = await removeDanglingLinks(current, getChanges(current));
     const keyChanges: KeyChange[] = [];
     const updatedDocuments: StoredDocument[] = [];
     for (const document of documents) {
@@ -133,6 +187,7 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
   return {
     load: () => enqueueTask(load),
     update: (names, getChanges) => enqueueTask(() => update(names, getChanges)),
+    readSnapshot: () => enqueueTask(readSnapshot),
     deleteAll: () => enqueueTask(storage.clear),
   };
 }

@@ -11,3 +11,8 @@ export class StorageError extends Error {
     this.key = key;
   }
 }
+
+/** A `catch` handler that swallows a storage fault and rethrows a programming error. */
+export function ignoreStorageError(error: unknown): undefined {
+  if (!(error instanceof StorageError)) throw error;
+}

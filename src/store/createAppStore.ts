@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Services } from '../services/services';
 import { createRepository } from '../storage/repository';
 import { INITIAL_STATE, type StateStore } from './appState';
+import { type BackupActions, createBackupActions } from './backupActions';
 import { createDraftActions, type DraftActions } from './draftActions';
 import { createFocusActions, type FocusActions } from './focusActions';
 import { createJournalActions, type JournalActions } from './journalActions';
@@ -13,7 +14,8 @@ import { createSettingsActions, type SettingsActions } from './settingsActions';
 import { createToastActions, type ToastActions } from './toastActions';
 import { createWarmupActions, type WarmupActions } from './warmupActions';
 
-export type AppActions = DraftActions &
+export type AppActions = BackupActions &
+  DraftActions &
   FocusActions &
   JournalActions &
   LifecycleActions &
@@ -35,6 +37,7 @@ export function createAppStore(services: Services): AppStore {
     store,
     actions: {
       ...toastActions,
+      ...createBackupActions(context),
       ...createDraftActions(context),
       ...createFocusActions(context),
       ...createJournalActions(context),

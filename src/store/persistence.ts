@@ -1,13 +1,18 @@
+import { isValiError } from 'valibot';
 import { findEarnedBadgeIds } from '../domain/badgeProgress';
 import type { BadgeId } from '../domain/badges';
 import type { CollectionName } from '../domain/collections';
 import type { Services } from '../services/services';
 import type { CollectionsUpdate, Repository } from '../storage/repository';
+import { ignoreStorageError } from '../storage/storageError';
 import type { StateStore } from './appState';
 import { getSaveErrorMessage } from './saveErrorMessages';
 import type { ToastActions } from './toastActions';
 
-/** Resolves to whether the change was stored. State changes only after the write resolves. */
+/**
+ * Resolves to whether the change was stored, and rejects only on a programming error. State changes
+ * only after the write resolves.
+ */
 type StoreChange = <Name extends CollectionName>(
   names: readonly Name[],
   getChanges: CollectionsUpdate<Name>,
@@ -48,11 +53,15 @@ export function createPersistence(dependencies: Dependencies): Persistence {
     });
   }
 
-  const saveSilently: StoreChange = (names, getChanges) =>
-    writeCollections(names, getChanges).then(
-      () => true,
-      () => false,
-    );
+  const saveSilently: StoreChange = async (names, getChanges) => {
+    try {
+      await writeCollections(names, getChanges);
+      return true;
+    } catch (error) {
+      ignoreStorageError(error);
+      return false;
+    }
+  };
 
   async function checkBadges(): Promise<void> {
     if (findEarnedBadgeIds(store.getState(), store.getState().badgeUnlocks).length === 0) return;
@@ -73,6 +82,7 @@ export function createPersistence(dependencies: Dependencies): Persistence {
       await writeCollections(names, getChanges);
     } catch (error) {
       toastActions.showMessage('error', getSaveErrorMessage(error));
+      if (!isValiError(error)) ignoreStorageError(error);
       return false;
     }
     toastActions.dismissErrorToast();

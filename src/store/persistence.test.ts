@@ -1,0 +1,28 @@
+import { createStore } from 'zustand/vanilla';
+import { buildJournalEntry } from '../../test/builders';
+import { createFakeServices } from '../../test/fakeServices';
+import { launchStore } from '../../test/launchStore';
+import { createMemoryStorage } from '../../test/memoryStorage';
+import { createRepository } from '../storage/repository';
+import { INITIAL_STATE } from './appState';
+import { createPersistence } from './persistence';
+import { createToastActions } from './toastActions';
+
+test.each(['save', 'saveSilently'])('%s rethrows a programming error', async (methodName) => {
+  const services = createFakeServices();
+  const store = createStore(() => INITIAL_STATE);
+  const repository = createRepository(services.storage);
+  const toastActions = createToastActions(store);
+  const persistence = createPersistence({ store, services, repository, toastActions });
+
+  const result = persistence[methodName](['plans'], ({ plans }) => plans[0].id);
+  await expect(result).rejects.toThrow(TypeError);
+});
+
+test('save refuses an invalid record with a toast', async () => {
+  const app = await launchStore(createMemoryStorage());
+  expect(await app.saveJournalEntry(buildJournalEntry({ rating: 11 }))).toBe(false);
+  expect(app.getMessages()).toEqual([
+    'Couldn’t save. Nothing is lost. Check what you entered and try again.',
+  ]);
+});
