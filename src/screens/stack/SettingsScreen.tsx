@@ -1,14 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 import { DeleteAllSheet } from '../../components/settings/DeleteAllSheet';
+import { RestoreSheet } from '../../components/settings/RestoreSheet';
 import { SettingsGroup } from '../../components/settings/SettingsGroup';
 import { SettingsRow } from '../../components/settings/SettingsRow';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { getSettings } from '../../domain/settings';
 import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useBackupFlow } from '../../hooks/useBackupFlow';
 import { useHaptics } from '../../hooks/useHaptics';
 import type { StackScreenProps } from '../../navigation/routes';
+import { formatCollectionNames } from '../../utils/formatCollections';
 
 const SOUND_SUBTITLE =
   Platform.OS === 'ios' ? 'iOS has no tap sound' : 'Your phone’s tap sound on buttons';
@@ -17,6 +21,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
   const settings = useAppState(getSettings);
   const { toggleSetting, deleteAllData } = useActions();
   const playHaptic = useHaptics();
+  const { runningOperation, confirmation, closeConfirmation, startSave, startRestore } =
+    useBackupFlow();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   async function toggleHaptics(): Promise<void> {
@@ -46,6 +52,25 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           color="statusWarning"
           isChecked={settings.sound}
           onPress={() => toggleSetting('sound')}
+        />
+      </SettingsGroup>
+
+      <SettingsGroup title="Your data">
+        <SettingsRow
+          title="Save a backup"
+          subtitle="One file to keep off this phone"
+          icon="share-outline"
+          color="statusSuccess"
+          isBusy={runningOperation === 'save'}
+          onPress={startSave}
+        />
+        <SettingsRow
+          title="Restore"
+          subtitle="Add what’s in a backup file"
+          icon="download-outline"
+          color="statusSuccess"
+          isBusy={runningOperation === 'restore'}
+          onPress={startRestore}
         />
       </SettingsGroup>
 
@@ -83,6 +108,23 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         />
       </SettingsGroup>
 
+      {confirmation?.type === 'incompleteFile' && (
+        <ConfirmSheet
+          title="This backup is incomplete"
+          message={`Floodlit couldn’t read your ${formatCollectionNames(confirmation.file.incompleteCollections)}, so this file can’t restore them. Keep your earlier backups.`}
+          confirmLabel="Save it anyway"
+          onConfirm={confirmation.onConfirm}
+          onClose={closeConfirmation}
+        />
+      )}
+      {confirmation?.type === 'preview' && (
+        <RestoreSheet
+          backup={confirmation.backup}
+          countNewRecords={confirmation.countNewRecords}
+          onConfirm={confirmation.onConfirm}
+          onClose={closeConfirmation}
+        />
+      )}
       {isDeleteSheetOpen && (
         <DeleteAllSheet
           onConfirm={deleteAndReturnHome}

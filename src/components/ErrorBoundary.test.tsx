@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { buildJournalEntry } from '../../test/builders';
+import { press, renderApp } from '../../test/renderApp';
+
+jest.mock('../screens/stack/SettingsScreen', () => ({
+  SettingsScreen() {
+    throw new Error('Injected render failure');
+  },
+}));
+
+const journalEntries = [buildJournalEntry()];
+
+async function openThrowingScreen() {
+  const app = await renderApp({ journalEntries });
+  await press('Settings');
+  return app;
+}
+
+beforeEach(() => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+});
+
+afterEach(() => console.error.mockRestore());
+
+test('replaces a screen that throws with the recovery screen', async () => {
+  await openThrowingScreen();
+  expect(screen.getByRole('heading', { name: 'Play has stopped' })).toBeOnTheScreen();
+});
+
+test('returns to Home on Try again', async () => {
+  await openThrowingScreen();
+  await press('Try again');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('leaves the stored data untouched', async () => {
+  const app = await openThrowingScreen();
+  await press('Try again');
+  expect(app.getStoredRecords('journalEntries')).toEqual(journalEntries);
+});
