@@ -30,7 +30,7 @@ test('captures Progress with one old record of each kind', async ({ app }) => {
   await app.openTab('Progress');
   await app.capture('progress-empty-period');
   await app.press('Show all time');
-  await captureSections(app, 'progress-one', ['Match rating', 'Goal map', 'Goals hit']);
+  await captureSections(app, 'progress-one', ['Match rating', 'Goal map', 'Position split']);
 });
 
 test('captures Progress with two matches', async ({ app }) => {
@@ -40,7 +40,7 @@ test('captures Progress with two matches', async ({ app }) => {
   ];
   await app.open({ collections: { journalEntries } });
   await app.openTab('Progress');
-  await captureSections(app, 'progress-two', ['Match rating']);
+  await captureSections(app, 'progress-two', ['Match rating', 'From the spot']);
 });
 
 test('captures Progress with a season', async ({ app }) => {
@@ -72,13 +72,13 @@ test('captures the badge grid, toast and sheets', async ({ app, page }) => {
   await page.clock.fastForward(1000);
   await app.capture('badges-toast');
   await page.clock.fastForward(4000);
-  await app.press('Ice Cold, unlocked 16 Jan 2027');
+  await app.press('Ice Cold, 16 Jan 2027, unlocked');
   await page.clock.fastForward(3000);
   await app.capture('badges-sheet-unlocked');
   await app.press('Close sheet');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await app.capture('badges-scrolled');
-  await app.press('Routine Machine, locked, 9 of 10 warm-ups');
+  await app.press('Routine Machine, 9 of 10 warm-ups, locked');
   await app.capture('badges-sheet-locked');
 });
 

@@ -8,6 +8,11 @@ export type Period = (typeof PERIODS)[number];
 
 export const PERIOD_DAY_COUNT = 30;
 
+/** Local midnight before `instant`. It runs once a record, where date-fns costs several times more. */
+export function getDayStartMs(instant: string): number {
+  return new Date(instant).setHours(0, 0, 0, 0);
+}
+
 /** `30days` keeps the local calendar day of `now` and the 29 days before it. */
 export function filterByPeriod(
   records: ActivityRecords,

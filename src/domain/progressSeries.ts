@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { JournalEntry } from './journal';
 import type { PenaltyAttempt } from './penalty';
+import { getDayStartMs } from './period';
 import { calculateMean, calculatePenaltyReadiness, READINESS_ATTEMPT_COUNT } from './scores';
 
 /** A season of matches fits unreduced, and points stay far enough apart to be touched. */
@@ -41,7 +41,7 @@ function findPracticeDays(attemptsOldestFirst: readonly PenaltyAttempt[]): Pract
   for (let index = attemptsOldestFirst.length - 1; index >= 0; index -= 1) {
     const { createdAt } = attemptsOldestFirst[index] as PenaltyAttempt;
     if (dayStartInstant !== undefined && createdAt >= dayStartInstant) continue;
-    const date = startOfDay(createdAt);
+    const date = new Date(getDayStartMs(createdAt));
     dayStartInstant = date.toISOString();
     daysNewestFirst.push({ date, endIndex: index + 1 });
   }

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { JournalEntry } from './journal';
+import { getDayStartMs } from './period';
 import { calculateMean } from './scores';
 
 export const COMPARISON_MIN_MATCH_COUNT = 3;
@@ -33,7 +33,7 @@ export function compareRatings<T extends { planId?: string; completed: boolean }
   for (const preparation of preparations) {
     if (!preparation.completed) continue;
     if (preparation.planId) preparedPlanIds.add(preparation.planId);
-    else preparedDayStarts.add(startOfDay(getInstant(preparation)).getTime());
+    else preparedDayStarts.add(getDayStartMs(getInstant(preparation)));
   }
 
   const ratingsWith: number[] = [];

@@ -20,7 +20,7 @@ export function BadgeCard({ status, onPress }: Props): ReactElement {
   const statusText = formatBadgeStatus(status);
   return (
     <TouchableCard
-      label={`${name}, ${isLocked ? 'locked,' : 'unlocked'} ${statusText}`}
+      label={`${name}, ${statusText}, ${isLocked ? 'locked' : 'unlocked'}`}
       onPress={onPress}
       style={styles.card}
     >

@@ -12,7 +12,7 @@ type Props = { step: TourStep; width: number; isCurrent: boolean };
 export function TourPage({ step, width, isCurrent }: Props): ReactElement {
   const { overline, title, color, Illustration, tips } = step;
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={[styles.page, { width }]}>
       <ScrollView contentContainerStyle={commonStyles.screenContent}>
         <Card style={[commonStyles.centered, styles.illustration]}>
           <Illustration />
@@ -28,7 +28,9 @@ export function TourPage({ step, width, isCurrent }: Props): ReactElement {
         {tips.map(({ icon, text }) => (
           <View key={text} style={commonStyles.row}>
             <IconTile icon={icon} color={color} />
-            <AppText style={commonStyles.fill}>{text}</AppText>
+            <AppText variant="large" style={commonStyles.fill}>
+              {text}
+            </AppText>
           </View>
         ))}
       </ScrollView>
@@ -37,6 +39,7 @@ export function TourPage({ step, width, isCurrent }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1, flexShrink: 1 },
   illustration: { flexGrow: 1, borderRadius: radii.hero },
   heading: { marginTop: spacing.sm },
 });

@@ -42,7 +42,7 @@ export const TOUR_STEPS: readonly TourStep[] = [
     Illustration: PenaltyArtwork,
     tips: [
       { icon: 'locate', text: 'Pick your spot, your power and the pressure.' },
-      { icon: 'football', text: 'Breathe, commit and shoot. It’s a rehearsal of the choice.' },
+      { icon: 'football', text: 'Take a breath, commit to it and shoot.' },
       { icon: 'grid', text: 'Your goal map shows where you score.' },
     ],
   },
@@ -59,7 +59,7 @@ export const TOUR_STEPS: readonly TourStep[] = [
   },
   {
     overline: 'Next week',
-    title: 'Take it into the next',
+    title: 'Carry it forward',
     color: 'accentText',
     Illustration: ScoreboardArtwork,
     tips: [

@@ -4,7 +4,7 @@ import { commonStyles } from '../../theme/commonStyles';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
-type Props = { title: string; subtitle: string; trailing?: ReactNode; children?: ReactNode };
+type Props = { title: string; subtitle: string; trailing?: ReactNode; children: ReactNode };
 
 export function ChartCard({ title, subtitle, trailing, children }: Props): ReactElement {
   return (

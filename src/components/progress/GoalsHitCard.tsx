@@ -9,14 +9,15 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Tag } from '../ui/Tag';
 import { ChartCard } from './ChartCard';
 import { formatPercent } from './formatProgress';
+import { InsightCard } from './InsightCard';
 
 const TITLE = 'Goals hit';
 
 export function GoalsHitCard({ counts }: { counts: GoalResultCounts }): ReactElement {
   const totalCount = counts.yes + counts.partly + counts.no;
   if (totalCount === 0) {
-    const subtitle = 'Reflect on a planned match and say whether you hit your goal.';
-    return <ChartCard title={TITLE} subtitle={subtitle} />;
+    const subtitle = 'Reflect on a planned match and say whether you hit your goal';
+    return <InsightCard title={TITLE} subtitle={subtitle} icon="flag" color="statusSuccess" />;
   }
 
   const results = [

@@ -9,6 +9,7 @@ import { formatFullDate } from '../../utils/formatDate';
 import { AppText } from '../ui/AppText';
 import { ChartCard } from './ChartCard';
 import { formatPointDate, formatPointValue } from './formatProgress';
+import { InsightCard } from './InsightCard';
 import { findNearestIndex, LinePlot, PLOT_HEIGHT } from './LinePlot';
 
 const AXIS_WIDTH = 30;
@@ -66,7 +67,9 @@ export function LineChart({ title, points, maximum, color, emptyMessage }: Props
   );
 
   const [firstPoint, lastPoint] = [points[0], points.at(-1)];
-  if (!firstPoint || !lastPoint) return <ChartCard title={title} subtitle={emptyMessage} />;
+  if (!firstPoint || !lastPoint) {
+    return <InsightCard title={title} subtitle={emptyMessage} icon="analytics" color={color} />;
+  }
   const selectedPoint = points.find((point) => point === chosenPoint) ?? lastPoint;
   const selectedIndex = points.indexOf(selectedPoint);
 

@@ -11,6 +11,7 @@ import { AppText } from '../ui/AppText';
 import { Artwork } from '../ui/Artwork';
 import { ChartCard } from './ChartCard';
 import { formatMatchCount, formatPercent } from './formatProgress';
+import { InsightCard } from './InsightCard';
 import { ScoreBar } from './ScoreBar';
 
 const PITCH_WIDTH = 320;
@@ -34,7 +35,14 @@ const MARKER_CENTERS: Record<Position, { x: number; y: number }> = {
 export function PositionChart({ shares }: { shares: readonly PositionShare[] }): ReactElement {
   const title = 'Position split';
   if (shares.length === 0) {
-    return <ChartCard title={title} subtitle="Log a match to see where you play." />;
+    return (
+      <InsightCard
+        title={title}
+        subtitle="Log a match to see where you play"
+        icon="shirt"
+        color="accentText"
+      />
+    );
   }
 
   const summary = shares

@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import type { Progress } from '../../domain/progress';
+import { ACTIVITY_ICONS } from '../ui/activityIcons';
 import { SectionLabel } from '../ui/SectionLabel';
 import { ComparisonCard } from './ComparisonCard';
+import { describeImproveArea, describeMoodTrend } from './describeInsights';
 import { FormCard } from './FormCard';
 import { GoalMap } from './GoalMap';
 import { GoalsHitCard } from './GoalsHitCard';
-import { InsightCards } from './InsightCards';
+import { InsightCard } from './InsightCard';
 import { LineChart } from './LineChart';
 import { PositionChart } from './PositionChart';
 import { ScoreTiles } from './ScoreTiles';
@@ -22,11 +24,12 @@ export const ProgressReport = memo(function ProgressReport({ progress }: Props):
         points={progress.ratingSeries}
         maximum={10}
         color="accentText"
-        emptyMessage="Log a match in your journal to start this line."
+        emptyMessage="Log a match in your journal to start this line"
       />
 
       <SectionLabel text="Insights" />
-      <InsightCards topImproveArea={progress.topImproveArea} moodTrend={progress.moodTrend} />
+      <InsightCard {...describeImproveArea(progress.topImproveArea)} />
+      <InsightCard {...describeMoodTrend(progress.moodTrend)} />
 
       <SectionLabel text="From the spot" />
       <LineChart
@@ -34,7 +37,7 @@ export const ProgressReport = memo(function ProgressReport({ progress }: Props):
         points={progress.readinessSeries}
         maximum={100}
         color="statusSuccess"
-        emptyMessage="Take a penalty to start this line and your goal map."
+        emptyMessage="Take a penalty to start this line and your goal map"
       />
       {progress.attemptCount > 0 && (
         <GoalMap tallies={progress.zoneTallies} attemptCount={progress.attemptCount} />
@@ -46,13 +49,13 @@ export const ProgressReport = memo(function ProgressReport({ progress }: Props):
       <ComparisonCard
         title="Warm-up and rating"
         preparationName="warm-up"
-        color="statusWarning"
+        {...ACTIVITY_ICONS.warmup}
         comparison={progress.warmupComparison}
       />
       <ComparisonCard
         title="Focus and rating"
         preparationName="focus session"
-        color="focusAccent"
+        {...ACTIVITY_ICONS.focus}
         comparison={progress.focusComparison}
       />
     </>

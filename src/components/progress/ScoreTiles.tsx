@@ -50,7 +50,7 @@ export function ScoreTiles({ progress }: { progress: Progress }): ReactElement {
         />
         <StatTile
           label="Routines done"
-          value={String(progress.completedRunCount)}
+          value={progress.completedRunCount.toLocaleString('en-GB')}
           caption={formatCount(Math.round(completedRunSeconds / 60), 'minute')}
         />
       </View>

@@ -34,7 +34,7 @@ export function ProgressScreen(): ReactElement {
 
   return (
     <TabScreen
-      overline={`${formatMatchCount(progress.matchCount)} logged`}
+      overline={`${formatMatchCount(progress.matchCount)} ${period === 'allTime' ? 'logged' : 'in 30 days'}`}
       title="Progress"
       isScrollable={false}
       action={

@@ -1,14 +1,7 @@
-import type { ReactElement } from 'react';
 import type { ImproveAreaInsight, MoodTrend } from '../../domain/insights';
 import { IMPROVE_AREA_LABELS } from '../../domain/plan';
-import type { ColorName } from '../../theme/colors';
 import { formatCount } from '../../utils/formatText';
-import { Card } from '../ui/Card';
-import type { IconName } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
-
-type Insight = { title: string; subtitle: string; icon: IconName; color: ColorName };
+import type { Insight } from './InsightCard';
 
 const MOOD_TRENDS = {
   rising: { comparison: 'better than', icon: 'trending-up', color: 'statusSuccess' },
@@ -16,7 +9,7 @@ const MOOD_TRENDS = {
   falling: { comparison: 'worse than', icon: 'trending-down', color: 'accentText' },
 } as const;
 
-function describeImproveArea(insight: ImproveAreaInsight | null): Insight {
+export function describeImproveArea(insight: ImproveAreaInsight | null): Insight {
   const emblem = { icon: 'bulb', color: 'statusWarning' } as const;
   if (!insight) {
     const subtitle = 'Pick one in each match plan to see what keeps coming up';
@@ -31,7 +24,7 @@ function describeImproveArea(insight: ImproveAreaInsight | null): Insight {
   };
 }
 
-function describeMoodTrend(trend: MoodTrend): Insight {
+export function describeMoodTrend(trend: MoodTrend): Insight {
   if (trend.direction === 'unknown') {
     const subtitle = `Log ${formatCount(trend.missingEntryCount, 'more match', 'more matches')} to see it`;
     return { title: 'Mood trend', subtitle, icon: 'happy', color: 'focusAccent' };
@@ -43,23 +36,4 @@ function describeMoodTrend(trend: MoodTrend): Insight {
     title: `Your mood is ${direction}`,
     subtitle: `Your last ${entriesPerHalf} matches felt ${comparison} the first ${entriesPerHalf}`,
   };
-}
-
-function InsightCard({ title, subtitle, ...emblem }: Insight): ReactElement {
-  return (
-    <Card accessible>
-      <ListRow leading={<IconTile {...emblem} />} title={title} subtitle={subtitle} />
-    </Card>
-  );
-}
-
-type Props = { topImproveArea: ImproveAreaInsight | null; moodTrend: MoodTrend };
-
-export function InsightCards({ topImproveArea, moodTrend }: Props): ReactElement {
-  return (
-    <>
-      <InsightCard {...describeImproveArea(topImproveArea)} />
-      <InsightCard {...describeMoodTrend(moodTrend)} />
-    </>
-  );
 }
