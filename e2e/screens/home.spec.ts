@@ -50,7 +50,7 @@ test('captures Home, Prepare and a played match with a season', async ({ app, pa
 
   await app.openTab('Prepare');
   await app.capture('prepare-season');
-  await swipeLeft(page, getButton(page, /0 of 5 packed$/));
+  await swipeLeft(page, getButton(page, /0\/5 packed$/));
   await app.capture('prepare-swiped');
   await getButton(page, /^Delete /).click();
   await app.capture('prepare-delete');
@@ -58,6 +58,7 @@ test('captures Home, Prepare and a played match with a season', async ({ app, pa
   await expect(app.getByText('Plan deleted')).toBeVisible();
   await app.capture('prepare-deleted');
 
+  await app.press('Plan deleted', 'alert');
   await getButton(page, /Rated \d+$/).click();
   await scrollTo(app.getByRole('button', 'Open journal entry'));
   await app.capture('match-played');

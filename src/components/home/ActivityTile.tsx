@@ -43,6 +43,6 @@ export function ActivityTile({ activity, label, caption, onPress }: Props): Reac
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 0, paddingVertical: spacing.md },
   // The minimum widths fit four and three tiles on a 320-point screen.
-  label: { minWidth: 63, marginTop: spacing.sm },
+  label: { minWidth: 63, marginTop: spacing.sm, fontSize: 12 },
   largeLabel: { minWidth: 87, fontSize: 22 },
 });

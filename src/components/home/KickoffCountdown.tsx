@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SECOND_MS, useNow } from '../../hooks/useNow';
+import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
+
+/** The narrowest window, at the default text size, that fits each unit beside its digits. */
+const INLINE_UNITS_MIN_WIDTH = 375;
 
 function getCountdownParts(totalSeconds: number): { value: number; unit: string }[] {
   const days = Math.floor(totalSeconds / 86_400);
@@ -18,11 +22,21 @@ function getCountdownParts(totalSeconds: number): { value: number; unit: string 
 /** The only part of Home that renders each second. */
 export function KickoffCountdown({ kickoffAt }: { kickoffAt: string }): ReactElement {
   const now = useNow(SECOND_MS);
+  const { width, fontScale } = useWindowDimensions();
+  const hasInlineUnits = width / fontScale >= INLINE_UNITS_MIN_WIDTH;
   const remainingMs = Math.max(0, Date.parse(kickoffAt) - now.getTime());
+  const parts = getCountdownParts(Math.ceil(remainingMs / SECOND_MS));
+  // Without the smallest unit, so that a focused screen reader does not repeat it each second.
+  const spokenParts = parts.slice(0, 2).map(({ value, unit }) => `${value} ${unit}`);
   return (
-    <View role="timer" testID="kickoff-countdown" style={styles.countdown}>
-      {getCountdownParts(Math.ceil(remainingMs / SECOND_MS)).map(({ value, unit }) => (
-        <View key={unit} style={styles.part}>
+    <View
+      accessible
+      role="timer"
+      aria-label={`Kickoff in ${spokenParts.join(' ')}`}
+      style={styles.countdown}
+    >
+      {parts.map(({ value, unit }) => (
+        <View key={unit} style={[commonStyles.fill, hasInlineUnits && styles.inlinePart]}>
           <AppText
             variant="figure"
             color="onAccentFill"
@@ -41,14 +55,7 @@ export function KickoffCountdown({ kickoffAt }: { kickoffAt: string }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  countdown: { flexDirection: 'row', gap: spacing.sm },
-  // On a narrow screen each unit wraps below its digits.
-  part: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.xs,
-  },
-  digits: { minWidth: 58, fontSize: 58, lineHeight: 66 },
+  countdown: { flexDirection: 'row' },
+  inlinePart: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  digits: { fontSize: 58, lineHeight: 66 },
 });

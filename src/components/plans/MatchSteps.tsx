@@ -107,7 +107,9 @@ function StepRow({
       action={
         button && <Button size="small" variant={isNext ? 'primary' : 'secondary'} {...button} />
       }
-      trailing={isDone && <Icon name="checkmark-circle" size={28} color="statusSuccess" />}
+      trailing={
+        isDone && !button && <Icon name="checkmark-circle" size={28} color="statusSuccess" />
+      }
     />
   );
 }

@@ -8,12 +8,7 @@ import type { PlanListItem } from '../../hooks/usePlanSections';
 import { type ColorName, colors, getTint } from '../../theme/colors';
 import { commonStyles } from '../../theme/commonStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import {
-  formatKickoff,
-  formatKitCount,
-  formatShortKickoff,
-  formatSpokenKitCount,
-} from '../../utils/formatMatchday';
+import { formatKitCount, formatShortKickoff } from '../../utils/formatMatchday';
 import { formatPlanTitle } from '../../utils/formatText';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
@@ -22,14 +17,14 @@ import { Touchable } from '../ui/Touchable';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete plan' }];
 
-type RowTag = { text: string; color: ColorName; spokenText?: string };
+type RowTag = { text: string; color: ColorName; spokenSuffix?: string };
 
 function getTag({ plan, kit, rating }: PlanListItem, now: Date): RowTag | undefined {
   if (rating !== undefined) return { text: `Rated ${rating}`, color: 'statusSuccess' };
   if (plan.status === 'played') return { text: 'Reflect', color: 'accentText' };
   if (hasKickedOff(plan, now)) return { text: 'Under way', color: 'accentText' };
   if (!kit || kit.itemCount === 0) return undefined;
-  const count = { text: formatKitCount(kit), spokenText: formatSpokenKitCount(kit) };
+  const count = { text: formatKitCount(kit), spokenSuffix: ' packed' };
   if (kit.doneCount === kit.itemCount) return { ...count, color: 'statusSuccess' };
   return { ...count, color: kit.doneCount > 0 ? 'statusWarning' : 'mutedText' };
 }
@@ -63,10 +58,12 @@ export const PlanRow = memo(function PlanRow(props: Props): ReactElement {
   const kickoff = new Date(plan.kickoffAt);
   const title = formatPlanTitle(plan);
   const tag = getTag(props, now);
+  const subtitle = formatShortKickoff(plan, now, uses24HourClock);
   const accessibleName = [
+    format(kickoff, 'd MMM'),
     title,
-    formatKickoff(plan, now, uses24HourClock),
-    tag?.spokenText ?? tag?.text,
+    subtitle,
+    tag && tag.text + (tag.spokenSuffix ?? ''),
   ]
     .filter(Boolean)
     .join(', ');
@@ -84,7 +81,7 @@ export const PlanRow = memo(function PlanRow(props: Props): ReactElement {
       >
         <ListRow
           title={title}
-          subtitle={formatShortKickoff(plan, now, uses24HourClock)}
+          subtitle={subtitle}
           leading={<DateTile date={kickoff} isToday={isSameDay(kickoff, now)} />}
           action={tag && <Tag text={tag.text} color={tag.color} />}
         />

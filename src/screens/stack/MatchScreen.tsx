@@ -25,6 +25,8 @@ import { commonStyles } from '../../theme/commonStyles';
 import { formatKickoff, formatMatchStatus } from '../../utils/formatMatchday';
 import { formatPlanTitle } from '../../utils/formatText';
 
+const DISPLAY_TITLE_MAX_LENGTH = 20;
+
 function MatchDetails({ plan, now }: { plan: MatchPlan; now: Date }): ReactElement {
   const planId = plan.id;
   const navigation = useRootNavigation();
@@ -45,6 +47,7 @@ function MatchDetails({ plan, now }: { plan: MatchPlan; now: Date }): ReactEleme
     () => getMatchPreparation(plan, { focusSessions, warmupRuns }),
     [plan, focusSessions, warmupRuns],
   );
+  const title = formatPlanTitle(plan);
   const routineId = suggestRoutine(plan.intensity).id;
 
   return (
@@ -53,8 +56,11 @@ function MatchDetails({ plan, now }: { plan: MatchPlan; now: Date }): ReactEleme
         <AppText variant="label" color="accentText">
           {`${formatKickoff(plan, now, uses24HourClock)} · ${formatMatchStatus(plan, now)}`}
         </AppText>
-        <AppText role="heading" variant="display">
-          {formatPlanTitle(plan)}
+        <AppText
+          role="heading"
+          variant={title.length > DISPLAY_TITLE_MAX_LENGTH ? 'title' : 'display'}
+        >
+          {title}
         </AppText>
       </View>
       <GoalCard plan={plan} />
@@ -78,7 +84,7 @@ function MatchDetails({ plan, now }: { plan: MatchPlan; now: Date }): ReactEleme
           navigation.navigate('JournalEditor', entry ? { entryId: entry.id } : { planId })
         }
       />
-      {plan.status !== 'played' && !isWarmupRunning && (
+      {plan.status !== 'played' && !isWarmupRunning && !preparation.isWarmupDone && (
         <Button
           label="Pick another warm-up"
           icon="swap-horizontal"
@@ -120,7 +126,7 @@ export function MatchScreen({ navigation, route }: StackScreenProps<'Match'>): R
   const { upcoming, past } = usePlanSchedule(now);
   const plan = [...upcoming, ...past].find(({ id }) => id === planId);
 
-  // The plan can be deleted here or in the editor above, which has to close first.
+  // Waits for focus, because `goBack` would otherwise close a screen above this one.
   const isDeleted = plan === undefined;
   useFocusEffect(
     useCallback(() => {

@@ -74,7 +74,7 @@ export function PrepareScreen(): ReactElement {
           <EmptyState
             artwork={<TacticsBoard />}
             title="No plans yet"
-            message="One goal, one cue and a packed bag. Your matches line up here."
+            message="Your matches line up here."
             actionLabel="Plan a match"
             actionIcon="add"
             onAction={openPlanEditor}
