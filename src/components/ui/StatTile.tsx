@@ -4,6 +4,9 @@ import type { ColorName } from '../../theme/colors';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
+// Above this scale, a word such as "penalties" breaks in a half-width tile on a small phone.
+const MAX_TILE_TEXT_SCALE = 1.5;
+
 type Props = {
   label: string;
   value: string;
@@ -20,7 +23,7 @@ export function StatTile({ label, value, maximum, caption, color }: Props): Reac
   const accessibleName = [`${label}: ${spokenValue}`, caption].filter(Boolean).join(', ');
   return (
     <Card accessible role="img" aria-label={accessibleName} style={styles.tile}>
-      <AppText variant="label" color="mutedText">
+      <AppText variant="label" color="mutedText" maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
         {label}
       </AppText>
       <AppText variant="figure" color={color}>
@@ -32,7 +35,7 @@ export function StatTile({ label, value, maximum, caption, color }: Props): Reac
         )}
       </AppText>
       {caption !== undefined && (
-        <AppText variant="caption" color="mutedText">
+        <AppText variant="caption" color="mutedText" maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
           {caption}
         </AppText>
       )}
