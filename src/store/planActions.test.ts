@@ -7,16 +7,9 @@ import {
   buildWarmupRun,
   TEST_NOW,
 } from '../../test/builders';
-import { createFakeServices } from '../../test/fakeServices';
+import { launchStore } from '../../test/launchStore';
 import { createMemoryStorage } from '../../test/memoryStorage';
 import { serializeCollections } from '../../test/serializeCollections';
-import { createAppStore } from './createAppStore';
-
-async function launchStore(storage) {
-  const { store, actions } = createAppStore(createFakeServices({ storage }));
-  await actions.hydrate();
-  return { ...actions, getState: store.getState };
-}
 
 /** `loadStoredState` reads storage through a second store, as the next launch would. */
 async function setUpStore(collections = {}) {
