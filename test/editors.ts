@@ -10,7 +10,7 @@ export async function openNewEntry() {
 export async function fillEntry(wentWell = 'Won my headers') {
   await press('Rating 8', 'radio');
   await press('Good', 'radio');
-  await press('Centre back', 'radio');
+  await press('CB, Centre back', 'radio');
   await typeText('What went well', wentWell);
 }
 

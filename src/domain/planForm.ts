@@ -131,6 +131,7 @@ function findLastImproveNote({ journalEntries, plans }: PlanCollections): string
 
 type PlanFormSetup = {
   mode: 'create' | 'duplicate' | 'edit';
+  storedPlan?: MatchPlan;
   initialValues: PlanFormValues;
   lastImproveNote?: string;
   lastKitList?: string[];
@@ -144,8 +145,10 @@ export function getPlanFormSetup(
   createId: () => string,
 ): PlanFormSetup {
   const storedPlan = collections.plans.find(({ id }) => id === planId);
-  if (storedPlan)
-    return { mode: 'edit', initialValues: getStoredPlanValues(storedPlan, collections) };
+  if (storedPlan) {
+    const initialValues = getStoredPlanValues(storedPlan, collections);
+    return { mode: 'edit', storedPlan, initialValues };
+  }
 
   const lastImproveNote = findLastImproveNote(collections);
   const sourcePlan = collections.plans.find(({ id }) => id === duplicateOfPlanId);

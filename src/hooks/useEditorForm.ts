@@ -1,5 +1,12 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import { useEffect } from 'react';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type * as v from 'valibot';
 import { type EditorDraft, restoreDraftValues } from '../domain/editorDraft';
 import { useInitialState } from './useInitialState';
@@ -37,5 +44,14 @@ export function useEditorForm<Values extends FieldValues>(
     // Without this, the resolver skips a rule across fields while any single field is invalid.
     criteriaMode: 'all',
   });
+
+  // A restored value shows its error at once. A field that is still empty waits for Save.
+  const { trigger } = form;
+  useEffect(() => {
+    if (!isRestoredFromDraft) return;
+    const filledEntries = Object.entries(defaultValues).filter(([, value]) => value);
+    void trigger(filledEntries.map(([name]) => name as FieldPath<Values>));
+  }, [isRestoredFromDraft, defaultValues, trigger]);
+
   return { editor, recordId, isRestoredFromDraft, form };
 }

@@ -24,6 +24,7 @@ function AndroidDateTimePicker(props: DateTimePickerProps): null {
         onClose();
       },
       onDismiss: onClose,
+      onError: onClose,
     });
   });
   useEffect(() => {

@@ -41,10 +41,11 @@ test('restores the fields of a plan', async () => {
   expect(screen.getByLabelText('Item 1')).toHaveDisplayValue('Spare boots');
 });
 
-test('restores over-long text in full', async () => {
+test('restores over-long text in full, with its error', async () => {
   await restartDuringPlanEdit('a'.repeat(150));
   await pressInSheet('Keep editing');
   expect(screen.getByLabelText('My goal')).toHaveDisplayValue('a'.repeat(150));
+  expect(screen.getByText('Keep this to 120 characters or fewer')).toBeOnTheScreen();
 });
 
 test('restores a partly filled entry without selecting a rating', async () => {
@@ -143,7 +144,7 @@ test('restores the draft when its entry is opened from the list', async () => {
   await renderApp({ journalEntries: [entry], editorDrafts: [buildEntryDraft(entry.id)] });
   await pressInSheet('Close sheet');
   await openTab('Journal');
-  await press(/rated 7/);
+  await press(/^Rated 7/);
   expect(screen.getByLabelText('What went well')).toHaveDisplayValue('Draft text');
 });
 

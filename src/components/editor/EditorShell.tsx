@@ -17,13 +17,8 @@ import { StackHeader } from '../ui/StackHeader';
 import { FormScrollView } from './FormScrollView';
 
 const LABELS = {
-  plan: { save: 'Save plan', saved: 'Plan saved', delete: 'Delete plan', deleted: 'Plan deleted' },
-  journal: {
-    save: 'Save entry',
-    saved: 'Entry saved',
-    delete: 'Delete entry',
-    deleted: 'Entry deleted',
-  },
+  plan: { save: 'Save plan', saved: 'Plan saved', deleted: 'Plan deleted' },
+  journal: { save: 'Save entry', saved: 'Entry saved', deleted: 'Entry deleted' },
 };
 
 type Props<Values extends FieldValues> = {
@@ -35,8 +30,7 @@ type Props<Values extends FieldValues> = {
   navigateAfterSave: () => void;
   /** Absent for a record that is not stored yet. */
   deletion?: {
-    title: string;
-    message: string;
+    renderConfirmation: (sheetProps: { onConfirm: () => void; onClose: () => void }) => ReactNode;
     deleteRecord: () => Promise<boolean>;
     navigateAfterDelete: () => void;
   };
@@ -78,6 +72,12 @@ export function EditorShell<Values extends FieldValues>(props: Props<Values>): R
     );
   }
 
+  function confirmDelete(): void {
+    if (!deletion) return;
+    const { deleteRecord, navigateAfterDelete } = deletion;
+    void runTask(() => exitIfStored(deleteRecord(), labels.deleted, navigateAfterDelete));
+  }
+
   return (
     <Screen
       isScrollable={false}
@@ -97,7 +97,7 @@ export function EditorShell<Values extends FieldValues>(props: Props<Values>): R
         {children}
         {deletion && (
           <Button
-            label={labels.delete}
+            label="Delete"
             variant="destructive"
             icon="trash-outline"
             onPress={() => {
@@ -107,19 +107,11 @@ export function EditorShell<Values extends FieldValues>(props: Props<Values>): R
           />
         )}
       </FormScrollView>
-      {deletion && isConfirmingDelete && (
-        <ConfirmSheet
-          title={deletion.title}
-          message={deletion.message}
-          confirmLabel="Delete"
-          onConfirm={() =>
-            void runTask(() =>
-              exitIfStored(deletion.deleteRecord(), labels.deleted, deletion.navigateAfterDelete),
-            )
-          }
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
+      {isConfirmingDelete &&
+        deletion?.renderConfirmation({
+          onConfirm: confirmDelete,
+          onClose: () => setIsConfirmingDelete(false),
+        })}
       {exit.isDiscardPending && (
         <ConfirmSheet
           title="Discard changes?"

@@ -44,11 +44,13 @@ export const JournalEntryCard = memo(function JournalEntryCard({
   const { clock } = useServices();
   const { id, matchDate, rating, position, mood, wentWell, improve, finalScore } = item.entry;
   const title = formatEntryTitle(matchDate, item.plan);
-  const matchDay = formatMatchDay(item, clock.uses24HourClock());
+  const subtitle = `${formatMatchDay(item, clock.uses24HourClock())} · ${position}`;
+  const result = finalScore ? `${formatFinalScore(finalScore)}. ` : '';
+  const excerpt = wentWell || improve;
   const ratingColor = getRatingColor(rating);
   return (
     <TouchableCard
-      label={`${title}, ${matchDay}, rated ${rating}, ${MOOD_LABELS[mood]}`}
+      label={`Rated ${rating}, ${title}, ${subtitle}, ${MOOD_LABELS[mood]}. ${result}${excerpt}`}
       onPress={() => onOpen(id)}
       style={styles.card}
     >
@@ -67,7 +69,7 @@ export const JournalEntryCard = memo(function JournalEntryCard({
           </View>
         }
         title={title}
-        subtitle={`${matchDay} · ${position}`}
+        subtitle={subtitle}
         trailing={
           <View style={styles.mood}>
             <MoodFace mood={mood} size={24} />
@@ -83,8 +85,8 @@ export const JournalEntryCard = memo(function JournalEntryCard({
         }
       />
       <AppText color="mutedText" numberOfLines={EXCERPT_LINE_COUNT}>
-        {finalScore && <AppText variant="bodyBold">{`${formatFinalScore(finalScore)}  `}</AppText>}
-        {wentWell || improve}
+        {finalScore && <AppText variant="bodyBold">{result}</AppText>}
+        {excerpt}
       </AppText>
     </TouchableCard>
   );

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import {
   getSearchableText,
@@ -29,6 +29,7 @@ function getRowKey(row: Row): string {
 type Props = { items: readonly JournalListItem[]; onOpenEntry: (entryId: string) => void };
 
 export function JournalList({ items, onOpenEntry }: Props): ReactElement {
+  const listRef = useRef<FlatList<Row>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const searchItems = useMemo(() => createTextSearch(items, getSearchableText), [items]);
@@ -37,6 +38,11 @@ export function JournalList({ items, onOpenEntry }: Props): ReactElement {
     [searchItems, deferredQuery],
   );
   useAnnouncement(rows.length === 0 ? 'Nothing found' : undefined);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<Row>) =>
@@ -51,9 +57,10 @@ export function JournalList({ items, onOpenEntry }: Props): ReactElement {
   return (
     <>
       <View style={styles.search}>
-        <SearchInput label="Search your notes" value={query} onChange={setQuery} />
+        <SearchInput label="Search your notes" value={query} onChange={changeQuery} />
       </View>
       <FlatList
+        ref={listRef}
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}

@@ -1,8 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import type { MatchPlan } from '../../domain/plan';
+import { compareStrings } from '../../domain/records';
 import { createTextSearch } from '../../domain/textSearch';
 import { useServices } from '../../hooks/useAppStore';
-import { formatDay, formatTime } from '../../utils/formatDate';
+import { formatKickoff } from '../../utils/formatMatchday';
 import { formatPlanTitle } from '../../utils/formatText';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -28,11 +29,9 @@ export function PlanChooserSheet({ plans, linkedPlan, onChoose, onClose }: Props
   const [query, setQuery] = useState('');
   const searchPlans = useMemo(() => createTextSearch(plans, ({ label }) => label ?? ''), [plans]);
   const matchingPlans = searchPlans(query);
-
-  function formatKickoff({ kickoffAt }: MatchPlan): string {
-    const kickoff = new Date(kickoffAt);
-    return `${formatDay(kickoff, clock.getNow())} ${formatTime(kickoff, clock.uses24HourClock())}`;
-  }
+  const visiblePlans = matchingPlans
+    .slice(0, MAX_ROW_COUNT)
+    .sort((first, second) => compareStrings(second.kickoffAt, first.kickoffAt));
 
   return (
     <BottomSheet
@@ -54,9 +53,9 @@ export function PlanChooserSheet({ plans, linkedPlan, onChoose, onClose }: Props
           {plans.length > MAX_ROW_COUNT && (
             <SearchInput label="Search opponents" value={query} onChange={setQuery} />
           )}
-          {matchingPlans.slice(0, MAX_ROW_COUNT).map((plan) => {
+          {visiblePlans.map((plan) => {
             const title = formatPlanTitle(plan);
-            const subtitle = formatKickoff(plan);
+            const subtitle = formatKickoff(plan, clock.getNow(), clock.uses24HourClock());
             const isLinked = plan.id === linkedPlan?.id;
             return (
               <TouchableCard

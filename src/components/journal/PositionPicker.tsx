@@ -13,7 +13,7 @@ export function PositionPicker({ value, onChange }: Props): ReactElement {
         <Chip
           key={position}
           label={position}
-          accessibleName={POSITION_LABELS[position]}
+          accessibleName={`${position}, ${POSITION_LABELS[position]}`}
           isSelected={position === value}
           onPress={() => onChange(position)}
           style={styles.chip}

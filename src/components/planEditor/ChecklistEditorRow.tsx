@@ -30,11 +30,10 @@ export function ChecklistEditorRow({
   shouldAutoFocus,
   onRemove,
 }: Props): ReactElement {
-  const inputLabel = `Item ${index + 1}`;
   return (
     <FormField control={control} name={`checklist.${index}.text`}>
       {({ value, onChange, error }, focusHandlers) => {
-        const itemName = value.trim() || inputLabel;
+        const itemName = value.trim() || `empty item ${index + 1}`;
         const characterCount = countCharacters(value);
         return (
           <>
@@ -59,7 +58,7 @@ export function ChecklistEditorRow({
                 )}
               />
               <Input
-                label={inputLabel}
+                label={`Item ${index + 1}`}
                 placeholder="Tape, gloves, snack…"
                 value={value}
                 onChangeText={onChange}

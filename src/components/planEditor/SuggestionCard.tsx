@@ -15,7 +15,7 @@ export function SuggestionCard({ overline, text, actionName, onUse }: Props): Re
   const [isUsed, setIsUsed] = useState(false);
   if (isUsed) return null;
   return (
-    <Card tint="statusWarning" style={[commonStyles.row, styles.card]}>
+    <Card tint="statusWarning" style={[commonStyles.wrap, styles.card]}>
       <View style={styles.text}>
         <AppText variant="label" color="statusWarning">
           {overline}
@@ -37,6 +37,6 @@ export function SuggestionCard({ overline, text, actionName, onUse }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, paddingRight: spacing.md },
-  text: { flex: 1, gap: 2 },
+  card: { alignItems: 'center', paddingVertical: spacing.md, paddingRight: spacing.md },
+  text: { flexGrow: 1, flexBasis: '60%', gap: 2 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { EditorShell } from '../../components/editor/EditorShell';
 import { JournalFields } from '../../components/journal/JournalFields';
 import { ShareEntryButton } from '../../components/journal/ShareEntryButton';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import {
   createJournalFormSchema,
   getNewEntryValues,
@@ -45,8 +46,14 @@ export function JournalEditorScreen({
       navigateAfterSave={navigation.goBack}
       deletion={
         storedEntry && {
-          title: 'Delete this entry?',
-          message: 'Its rating and notes go for good. Your plans and badges stay.',
+          renderConfirmation: (sheetProps) => (
+            <ConfirmSheet
+              title="Delete this entry?"
+              message="Its rating and notes will be deleted. Your plans and badges are kept."
+              confirmLabel="Delete entry"
+              {...sheetProps}
+            />
+          ),
           deleteRecord: () => deleteJournalEntry(recordId),
           navigateAfterDelete: navigation.goBack,
         }

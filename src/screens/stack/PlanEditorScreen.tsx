@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { EditorShell } from '../../components/editor/EditorShell';
 import { PlanFields } from '../../components/planEditor/PlanFields';
+import { DeletePlanSheet } from '../../components/plans/DeletePlanSheet';
 import { createPlanFormSchema, getPlanFormSetup } from '../../domain/planForm';
 import { useActions, useServices } from '../../hooks/useAppStore';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -18,7 +19,7 @@ export function PlanEditorScreen({
   const { savePlan, deletePlan } = useActions();
   const recentCues = useRecentCues();
 
-  const { recordId, mode, initialValues, ...suggestions } = useInitialState((state) => {
+  const { recordId, mode, storedPlan, initialValues, ...suggestions } = useInitialState((state) => {
     const { planId, draftId, duplicateOfPlanId } = route.params ?? {};
     const id = planId ?? draftId ?? createId();
     const request = { planId: id, duplicateOfPlanId };
@@ -29,12 +30,6 @@ export function PlanEditorScreen({
   const editorForm = useEditorForm({ editor: 'plan', recordId, schema, initialValues });
 
   const returnToList = (): void => navigation.popTo('Tabs', { screen: 'Prepare' });
-  const deletion = {
-    title: 'Delete this plan?',
-    message: 'Its kit list goes too. Your journal entries, warm-ups and focus sessions stay.',
-    deleteRecord: () => deletePlan(recordId),
-    navigateAfterDelete: returnToList,
-  };
 
   return (
     <EditorShell
@@ -49,7 +44,13 @@ export function PlanEditorScreen({
         })
       }
       navigateAfterSave={isNewPlan ? returnToList : navigation.goBack}
-      deletion={isNewPlan ? undefined : deletion}
+      deletion={
+        storedPlan && {
+          renderConfirmation: (sheetProps) => <DeletePlanSheet plan={storedPlan} {...sheetProps} />,
+          deleteRecord: () => deletePlan(recordId),
+          navigateAfterDelete: returnToList,
+        }
+      }
     >
       <PlanFields
         form={editorForm.form}
