@@ -21,6 +21,7 @@ export const deviceFileTransfer: FileTransfer = {
   },
 
   async pickFile() {
+    // No type filter, because an Android file provider can report any MIME type for a JSON file.
     const [asset] = (await getDocumentAsync()).assets ?? [];
     if (!asset) return null;
     const file = new File(asset.uri);

@@ -30,12 +30,12 @@ export function DeleteAllSheet({ onConfirm, onClose }: Props): ReactElement {
       )}
     >
       <AppText color="mutedText">
-        Every plan, warm-up, focus session, penalty, journal entry and badge goes for good. Only a
-        backup can bring them back.
+        Every record and badge goes. Only a backup can bring them back.
       </AppText>
       <Field label={INPUT_LABEL}>
         <Input
           label={INPUT_LABEL}
+          placeholder={DELETE_CONFIRMATION_WORD}
           value={typedText}
           onChangeText={setTypedText}
           autoCapitalize="characters"

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { BackupCollections } from '../../domain/mergeCollections';
 import type { Backup } from '../../storage/backupFormat';
 import { commonStyles } from '../../theme/commonStyles';
-import { spacing } from '../../theme/metrics';
 import { COLLECTION_LABELS, formatCollectionNames } from '../../utils/formatCollections';
 import { formatFullDate } from '../../utils/formatDate';
 import { AppText } from '../ui/AppText';
@@ -11,6 +10,7 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ErrorMessage } from '../ui/ErrorMessage';
+import { ListRow } from '../ui/ListRow';
 
 const PREVIEWED_NAMES = [
   'plans',
@@ -36,17 +36,21 @@ function RecordCount({ label, totalCount, newCount }: CountProps): ReactElement 
   const total = totalCount.toLocaleString('en-GB');
   const change = newCount > 0 ? `${newCount.toLocaleString('en-GB')} new` : 'Nothing new';
   return (
-    <Card accessible role="img" aria-label={`${label}: ${total}. ${change}`} style={styles.tile}>
-      <AppText variant="caption" color="mutedText">
-        {label}
-      </AppText>
-      <View style={commonStyles.spaceBetween}>
-        <AppText variant="figureSmall">{total}</AppText>
-        <AppText variant="captionBold" color={newCount > 0 ? 'statusSuccess' : 'mutedText'}>
-          {change}
-        </AppText>
-      </View>
-    </Card>
+    <View accessible role="img" aria-label={`${label}: ${total}. ${change}`}>
+      <ListRow
+        title={label}
+        action={
+          <View style={commonStyles.row}>
+            {newCount > 0 && (
+              <AppText variant="captionBold" color="statusSuccess">
+                {change}
+              </AppText>
+            )}
+            <AppText variant="figureSmall">{total}</AppText>
+          </View>
+        }
+      />
+    </View>
   );
 }
 
@@ -67,7 +71,7 @@ export function RestoreSheet({ backup, countNewRecords, onConfirm, onClose }: Pr
           message={`This backup is incomplete: ${formatCollectionNames(incompleteCollections)} couldn’t be read when it was saved.`}
         />
       )}
-      <View style={commonStyles.wrap}>
+      <Card style={commonStyles.stack}>
         {PREVIEWED_NAMES.map((name) => (
           <RecordCount
             key={name}
@@ -76,11 +80,7 @@ export function RestoreSheet({ backup, countNewRecords, onConfirm, onClose }: Pr
             newCount={countNewRecords(name)}
           />
         ))}
-      </View>
+      </Card>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '45%', paddingVertical: spacing.md },
-});

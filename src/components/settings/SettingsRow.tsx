@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type ColorName, colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { Icon, type IconName } from '../ui/Icon';
@@ -8,12 +8,9 @@ import { ListRow } from '../ui/ListRow';
 import { Touchable } from '../ui/Touchable';
 import { SwitchTrack } from './SwitchTrack';
 
-// Above this text size the title needs the icon tile's width on a small phone.
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
-
 type Props = {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   icon: IconName;
   color: ColorName;
   onPress: () => void;
@@ -30,7 +27,6 @@ function RowAccessory({ isChecked, isBusy }: Pick<Props, 'isChecked' | 'isBusy'>
 
 export function SettingsRow(props: Props): ReactElement {
   const { title, subtitle, icon, color, onPress, isChecked, isBusy } = props;
-  const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'switch'}
@@ -44,11 +40,11 @@ export function SettingsRow(props: Props): ReactElement {
       <ListRow
         title={title}
         subtitle={subtitle}
-        leading={hasIcon && <IconTile icon={icon} color={color} />}
+        leading={<IconTile icon={icon} color={color} />}
         trailing={<RowAccessory isChecked={isChecked} isBusy={isBusy} />}
       />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

@@ -57,7 +57,7 @@ test('plays a haptic when haptics are switched on, and none when they are switch
 
 test('says what the sound switch does on this platform', async () => {
   await openSettings();
-  const subtitles = { ios: 'iOS has no tap sound', android: 'Your phone’s tap sound on buttons' };
+  const subtitles = { ios: 'iOS has no tap sound', android: 'Tap sound on buttons' };
   expect(screen.getByText(subtitles[Platform.OS])).toBeOnTheScreen();
 });
 

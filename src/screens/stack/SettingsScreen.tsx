@@ -14,8 +14,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import type { StackScreenProps } from '../../navigation/routes';
 import { formatCollectionNames } from '../../utils/formatCollections';
 
-const SOUND_SUBTITLE =
-  Platform.OS === 'ios' ? 'iOS has no tap sound' : 'Your phone’s tap sound on buttons';
+const SOUND_SUBTITLE = Platform.OS === 'ios' ? 'iOS has no tap sound' : 'Tap sound on buttons';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
   const settings = useAppState(getSettings);
@@ -55,10 +54,12 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         />
       </SettingsGroup>
 
-      <SettingsGroup title="Your data">
+      <SettingsGroup
+        title="Your data"
+        note="Floodlit has no account. Keep a backup file somewhere off this phone."
+      >
         <SettingsRow
           title="Save a backup"
-          subtitle="One file to keep off this phone"
           icon="share-outline"
           color="statusSuccess"
           isBusy={runningOperation === 'save'}
@@ -66,7 +67,6 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         />
         <SettingsRow
           title="Restore"
-          subtitle="Add what’s in a backup file"
           icon="download-outline"
           color="statusSuccess"
           isBusy={runningOperation === 'restore'}
@@ -77,21 +77,18 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <SettingsGroup title="Help">
         <SettingsRow
           title="How Floodlit works"
-          subtitle="A matchday, step by step"
           icon="football"
           color="focusAccent"
           onPress={() => navigation.navigate('HowItWorks')}
         />
         <SettingsRow
           title="How scores are worked out"
-          subtitle="Form, focus and readiness"
           icon="stats-chart"
           color="focusAccent"
           onPress={() => navigation.navigate('ScoreGuide')}
         />
         <SettingsRow
           title="About"
-          subtitle="Version, privacy and licences"
           icon="information-circle"
           color="focusAccent"
           onPress={() => navigation.navigate('About')}
@@ -101,7 +98,6 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <SettingsGroup title="Start again">
         <SettingsRow
           title="Delete all data"
-          subtitle="Can’t be undone"
           icon="trash"
           color="accentText"
           onPress={() => setIsDeleteSheetOpen(true)}
