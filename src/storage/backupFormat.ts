@@ -20,7 +20,8 @@ export type Backup = {
 export type RecoveryCopy = { collectionName: CollectionName; text: string };
 
 export type BackupProblem =
-  | { type: 'truncated' | 'foreign' | 'newerVersion' | 'invalidStructure' }
+  | { type: 'truncated' | 'foreign' | 'newerVersion' }
+  | { type: 'invalidField'; fieldPath: string }
   | { type: 'invalidRecords'; collectionName: CollectionName; recordCount: number };
 
 const jsonSchema = v.pipe(v.string(), v.parseJson());
@@ -61,7 +62,9 @@ export function parseBackup(fileText: string): { backup: Backup } | { problem: B
   if (Number(json.output.version) > BACKUP_VERSION) return { problem: { type: 'newerVersion' } };
 
   const file = v.safeParse(backupSchema, json.output);
-  if (!file.success) return { problem: { type: 'invalidStructure' } };
+  if (!file.success) {
+    return { problem: { type: 'invalidField', fieldPath: v.getDotPath(file.issues[0]) ?? '' } };
+  }
 
   const { createdAt, incompleteCollections, collections } = file.output;
   const entries = [];

@@ -139,7 +139,8 @@ describe('a restore', () => {
 describe('a file that cannot be restored', () => {
   const TRUNCATED = 'That file is cut short or damaged. Nothing was changed. Try another copy.';
   const FOREIGN = 'That file isn’t a Floodlit backup. Nothing was changed. Pick another file.';
-  const PART_MISSING = 'Part of that backup is missing. Nothing was changed. Try another copy.';
+  const getFieldMessage = (fieldPath) =>
+    `That backup’s “${fieldPath}” is missing or damaged. Nothing was changed. Try another copy.`;
 
   test.each([
     ['truncated', seasonText.slice(0, -1), TRUNCATED],
@@ -152,8 +153,12 @@ describe('a file that cannot be restored', () => {
       '{"app":"floodlit","version":2}',
       'That backup is from a newer Floodlit. Nothing was changed. Update the app.',
     ],
-    ['without a version', editBackup((file) => delete file.version), PART_MISSING],
-    ['without a collection', editBackup((file) => delete file.collections.plans), PART_MISSING],
+    ['without a version', editBackup((file) => delete file.version), getFieldMessage('version')],
+    [
+      'without a collection',
+      editBackup((file) => delete file.collections.plans),
+      getFieldMessage('collections.plans'),
+    ],
     [
       'with an invalid record',
       editBackup((file) => (file.collections.journalEntries[44].rating = 11)),

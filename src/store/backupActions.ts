@@ -34,12 +34,14 @@ const FILE_PROBLEM_MESSAGES = {
   truncated: 'That file is cut short or damaged. Nothing was changed. Try another copy.',
   foreign: 'That file isn’t a Floodlit backup. Nothing was changed. Pick another file.',
   newerVersion: 'That backup is from a newer Floodlit. Nothing was changed. Update the app.',
-  invalidStructure: 'Part of that backup is missing. Nothing was changed. Try another copy.',
   tooLarge: 'That file is over 20 MB, too big for a backup. Nothing was changed. Pick another.',
   unreadable: 'Couldn’t open that file. Nothing was changed. Pick a Floodlit backup.',
 };
 
 function getFileProblemMessage(problem: FileProblem): string {
+  if (problem.type === 'invalidField') {
+    return `That backup’s “${problem.fieldPath}” is missing or damaged. Nothing was changed. Try another copy.`;
+  }
   if (problem.type !== 'invalidRecords') return FILE_PROBLEM_MESSAGES[problem.type];
   const records = formatCount(problem.recordCount, 'damaged record');
   const collection = formatCollectionNames([problem.collectionName]);
