@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonStyles } from '../../theme/commonStyles';
 import { radii, spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
@@ -7,17 +7,26 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import type { TourStep } from './tourSteps';
 
-type Props = { step: TourStep; width: number; isCurrent: boolean };
+// The header, text and footer. On a short screen the illustration shrinks to leave them this height.
+const TEXT_HEIGHT = 480;
+const ARTWORK_ASPECT_RATIO = 1.8;
 
-export function TourPage({ step, width, isCurrent }: Props): ReactElement {
+type Props = { step: TourStep; isCurrent: boolean };
+
+export function TourPage({ step, isCurrent }: Props): ReactElement {
+  const { width, height } = useWindowDimensions();
   const { overline, title, color, Illustration, tips } = step;
   return (
     <View aria-hidden={!isCurrent} style={[styles.page, { width }]}>
       <ScrollView contentContainerStyle={commonStyles.screenContent}>
-        <Card style={[commonStyles.centered, styles.illustration]}>
-          <Illustration />
+        <Card tint={color} style={[commonStyles.centered, styles.illustration]}>
+          <View
+            style={[styles.artwork, { maxWidth: (height - TEXT_HEIGHT) * ARTWORK_ASPECT_RATIO }]}
+          >
+            <Illustration />
+          </View>
         </Card>
-        <View style={styles.heading}>
+        <View>
           <AppText variant="label" color={color}>
             {overline}
           </AppText>
@@ -28,9 +37,7 @@ export function TourPage({ step, width, isCurrent }: Props): ReactElement {
         {tips.map(({ icon, text }) => (
           <View key={text} style={commonStyles.row}>
             <IconTile icon={icon} color={color} />
-            <AppText variant="large" style={commonStyles.fill}>
-              {text}
-            </AppText>
+            <AppText style={commonStyles.fill}>{text}</AppText>
           </View>
         ))}
       </ScrollView>
@@ -40,6 +47,6 @@ export function TourPage({ step, width, isCurrent }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, flexShrink: 1 },
-  illustration: { flexGrow: 1, borderRadius: radii.hero },
-  heading: { marginTop: spacing.sm },
+  illustration: { flexGrow: 1, padding: spacing.sm, borderRadius: radii.hero },
+  artwork: { width: '100%', minWidth: 150 },
 });

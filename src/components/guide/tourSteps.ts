@@ -30,8 +30,8 @@ export const TOUR_STEPS: readonly TourStep[] = [
     color: 'focusAccent',
     Illustration: PrepareArtwork,
     tips: [
-      { icon: 'leaf', text: 'Take six slow breaths and carry one cue onto the pitch.' },
-      { icon: 'flame', text: 'Follow a timed warm-up. Your match plan says when to start.' },
+      { icon: 'leaf', text: 'Take six slow breaths and pick one cue for the match.' },
+      { icon: 'flame', text: 'Follow a timed warm-up. Your plan says when to start.' },
       { icon: 'lock-closed', text: 'The warm-up keeps time with your phone locked.' },
     ],
   },

@@ -16,14 +16,14 @@ const MAX_ZONE_OPACITY = 0.45;
 function ZoneCell({ zone, scoredCount, takenCount }: ZoneTally): ReactElement {
   const isUntried = takenCount === 0;
   const fraction = isUntried ? 0 : scoredCount / takenCount;
-  const tally = isUntried ? 'No shots' : `${scoredCount} of ${takenCount}`;
+  const spokenTally = isUntried ? 'no shots' : `${scoredCount} of ${takenCount} scored`;
   // Cubed, because most rates lie above one half and would otherwise look alike.
   const backgroundColor = getTint('statusSuccess', fraction ** 3 * MAX_ZONE_OPACITY);
   return (
     <View
       accessible
       role="img"
-      aria-label={`${ZONE_LABELS[zone]}: ${isUntried ? 'no shots' : `${tally} scored`}`}
+      aria-label={`${ZONE_LABELS[zone]}: ${spokenTally}`}
       style={[commonStyles.centered, styles.zone, { backgroundColor }]}
     >
       {!isUntried && <AppText variant="figureSmall">{formatPercent(fraction)}</AppText>}
@@ -34,7 +34,7 @@ function ZoneCell({ zone, scoredCount, takenCount }: ZoneTally): ReactElement {
         maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}
         style={styles.tally}
       >
-        {tally}
+        {isUntried ? 'No shots' : `${scoredCount}/${takenCount}`}
       </AppText>
     </View>
   );
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.nightSky,
   },
   zone: { flexGrow: 1, flexBasis: '30%', minHeight: 56, borderRadius: spacing.sm },
-  tally: { fontSize: 12 },
+  tally: { fontSize: 11 },
   grass: { height: spacing.md, borderRadius: spacing.xs, backgroundColor: colors.grass },
 });

@@ -69,12 +69,7 @@ export function HowItWorksScreen({ navigation }: StackScreenProps<'HowItWorks'>)
         }
       >
         {TOUR_STEPS.map((tourStep, index) => (
-          <TourPage
-            key={tourStep.title}
-            step={tourStep}
-            width={width}
-            isCurrent={index === stepIndex}
-          />
+          <TourPage key={tourStep.title} step={tourStep} isCurrent={index === stepIndex} />
         ))}
       </ScrollView>
     </Screen>

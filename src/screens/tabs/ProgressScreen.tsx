@@ -19,22 +19,23 @@ export function ProgressScreen(): ReactElement {
   const navigation = useRootNavigation();
   const [period, setPeriod] = useState<Period>('30days');
   const progress = useProgress(period);
+  const isFiltered = period === '30days' && progress.hasAllTimeActivity;
 
   const emptyStateProps = progress.hasAllTimeActivity
     ? {
-        message: 'Nothing in the last 30 days. Everything you logged before is still here.',
+        message: 'Nothing in the last 30 days. Your older records are here.',
         actionLabel: 'Show all time',
         onAction: () => setPeriod('allTime'),
       }
     : {
-        message: 'Rate a match, warm up, focus or take a penalty. Your form builds from there.',
+        message: 'Rate a match, focus or take a penalty. Your form starts there.',
         actionLabel: 'Log a match',
         onAction: () => navigation.navigate('JournalEditor'),
       };
 
   return (
     <TabScreen
-      overline={`${formatMatchCount(progress.matchCount)} ${period === 'allTime' ? 'logged' : 'in 30 days'}`}
+      overline={`${formatMatchCount(progress.matchCount)} ${isFiltered ? 'in 30 days' : 'logged'}`}
       title="Progress"
       isScrollable={false}
       action={
@@ -45,17 +46,24 @@ export function ProgressScreen(): ReactElement {
         />
       }
     >
-      <View style={styles.periodSwitch}>
-        <ChipGroup
-          label="Period"
-          options={PERIODS}
-          value={period}
-          onChange={setPeriod}
-          getOptionLabel={(option) => PERIOD_LABELS[option]}
-          isStretched
-        />
-      </View>
-      <ScrollView tabIndex={0} contentContainerStyle={commonStyles.screenContent}>
+      {progress.hasAllTimeActivity && (
+        <View style={styles.periodSwitch}>
+          <ChipGroup
+            label="Period"
+            options={PERIODS}
+            value={period}
+            onChange={setPeriod}
+            getOptionLabel={(option) => PERIOD_LABELS[option]}
+            isStretched
+          />
+        </View>
+      )}
+      {/* The key resets the scroll offset when the report replaces the empty state. */}
+      <ScrollView
+        key={String(progress.isEmpty)}
+        tabIndex={0}
+        contentContainerStyle={commonStyles.screenContent}
+      >
         {progress.isEmpty ? (
           <EmptyState
             artwork={<ScoreboardArtwork />}
