@@ -76,7 +76,7 @@ export function LineChart({ title, points, maximum, color, emptyMessage }: Props
   return (
     <ChartCard
       title={title}
-      subtitle={`${selectedPoint.startDate ? 'Average, ' : ''}${formatPointDate(selectedPoint)}`}
+      subtitle={`${selectedPoint.startDate ? 'Avg ' : ''}${formatPointDate(selectedPoint)}`}
       trailing={
         <AppText variant="figure" color={color}>
           {formatPointValue(selectedPoint)}
