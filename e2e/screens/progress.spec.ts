@@ -43,10 +43,12 @@ test('captures Progress with two matches', async ({ app }) => {
   await captureSections(app, 'progress-two', ['Match rating', 'From the spot']);
 });
 
-test('captures Progress with a season', async ({ app }) => {
+test('captures Progress with a season', async ({ app, page }) => {
   await app.open({ scenario: 'season' });
   await app.openTab('Progress');
   await captureSections(app, 'progress-season', ['Match rating', 'From the spot', 'On the pitch']);
+  await page.getByRole('img', { name: /^Readiness:/ }).scrollIntoViewIfNeeded();
+  await app.capture('progress-season-tiles');
 });
 
 test('captures Progress with ten seasons and a touched point', async ({ app, page }) => {

@@ -20,7 +20,7 @@ import { ACTIVITY_ICONS } from '../ui/activityIcons';
 import type { IconName } from '../ui/Icon';
 
 /** Each step is a description and its value. `result` is the score that they make. */
-export type WorkedExample = { steps: readonly [string, string][]; result: number | null };
+type WorkedExample = { steps: readonly [string, string][]; result: number | null };
 
 export type ScoreRule = {
   title: string;

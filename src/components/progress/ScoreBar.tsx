@@ -16,11 +16,17 @@ export function ScoreBar({ label, value, fraction, color }: Props): ReactElement
         <AppText variant="caption" color="mutedText" style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="captionBold">{value}</AppText>
+        <AppText variant="captionBold" style={styles.value}>
+          {value}
+        </AppText>
       </View>
       <ProgressBar fraction={fraction} color={color} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { gap: spacing.xs }, label: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  bar: { gap: spacing.xs },
+  label: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
+});
