@@ -40,8 +40,8 @@ export function createAtomicStorage(storage: GuardedStorage): AtomicStorage {
   /** What an uncommitted transaction has to restore. `undefined` until the marker is read. */
   let rollbackTexts: TextsByKey | undefined;
 
-  async function isDeletionPending(): Promise<boolean> {
-    return (await storage.listKeys()).includes(DELETION_KEY);
+  function isDeletionPending(): Promise<boolean> {
+    return storage.hasKey(DELETION_KEY);
   }
 
   async function getRollbackTexts(): Promise<TextsByKey> {

@@ -3,6 +3,8 @@ import { StorageError } from './storageError';
 import { KEY_PREFIX } from './storageKeys';
 
 export type GuardedStorage = {
+  hasKey: (key: string) => Promise<boolean>;
+  /** The keys that may hold a value. On iOS that includes a key whose write was rejected. */
   listKeys: () => Promise<string[]>;
   /** Resolves to `null` only when `key` is not stored. */
   read: (key: string) => Promise<string | null>;
@@ -20,6 +22,7 @@ export type GuardedStorage = {
 export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
   let storedKeys: Set<string> | undefined;
   const unreadableKeys = new Set<string>();
+  const rejectedKeys = new Set<string>();
 
   async function getStoredKeys(): Promise<Set<string>> {
     try {
@@ -32,8 +35,16 @@ export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
     }
   }
 
+  async function hasKey(key: string): Promise<boolean> {
+    return (await getStoredKeys()).has(key);
+  }
+
+  async function listKeys(): Promise<string[]> {
+    return [...new Set([...(await getStoredKeys()), ...rejectedKeys])];
+  }
+
   async function read(key: string): Promise<string | null> {
-    if (!(await getStoredKeys()).has(key)) return null;
+    if (!(await hasKey(key))) return null;
     const text = await storage.getItem(key).catch((error: unknown) => {
       unreadableKeys.add(key);
       throw new StorageError('readFailed', key, error);
@@ -49,8 +60,10 @@ export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
     try {
       await (text === null ? storage.removeItem(key) : storage.setItem(key, text));
     } catch (error) {
+      rejectedKeys.add(key);
       throw new StorageError('writeFailed', key, error);
     }
+    rejectedKeys.delete(key);
     unreadableKeys.delete(key);
     if (text === null) keys.delete(key);
     else keys.add(key);
@@ -66,5 +79,5 @@ export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
     await forceWrite(key, text);
   }
 
-  return { listKeys: async () => [...(await getStoredKeys())], read, write, forceWrite };
+  return { hasKey, listKeys, read, write, forceWrite };
 }

@@ -252,6 +252,16 @@ describe('on iOS, where the retry of a rejected read returns null', () => {
   });
 });
 
+test('on iOS, delete-all removes a rejected value that is still in memory', async () => {
+  const storage = createIosStorage();
+  const app = await launchStore(storage);
+  storage.rejectWritesWhere((_key, index) => index > 0);
+  await app.savePlan(buildPlanInput());
+  storage.acceptWrites();
+  await app.deleteAllData();
+  expect(storage.values.size).toBe(0);
+});
+
 test('on iOS, a missing file is reported and does not block saves', async () => {
   const app = await launchStore(createIosStorage({ [JOURNAL_KEY]: undefined }));
   expect(app.getState().storageProblems).toEqual([
