@@ -17,7 +17,7 @@ const EDITORS = {
 
 const EXCERPT_LINE_COUNT = 3;
 
-/** Offers each draft that was stored before this launch, newest first. Only Discard deletes one. */
+/** Offers each draft that was stored before this launch, one at a time. Only Discard deletes one. */
 export function DraftRecovery(): ReactElement | null {
   const launchDraftIds = useInitialState(({ editorDrafts }) => editorDrafts.map(({ id }) => id));
   const [pendingIds, setPendingIds] = useState(launchDraftIds);

@@ -89,7 +89,7 @@ export function EditorShell<Values extends FieldValues>(props: Props<Values>): R
           <Card tint="focusAccent">
             <ListRow
               leading={<Icon name="refresh" color="focusAccent" />}
-              title="Your unsaved changes are back"
+              title="Your changes are back"
               subtitle="Save to keep them."
             />
           </Card>

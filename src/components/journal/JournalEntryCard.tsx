@@ -8,7 +8,6 @@ import { useServices } from '../../hooks/useAppStore';
 import { type ColorName, getTint } from '../../theme/colors';
 import { commonStyles } from '../../theme/commonStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { MAX_DISPLAY_TEXT_SCALE } from '../../theme/typography';
 import { formatTime } from '../../utils/formatDate';
 import { formatEntryTitle, formatFinalScore } from '../../utils/formatJournalEntry';
 import { AppText } from '../ui/AppText';
@@ -70,15 +69,10 @@ export const JournalEntryCard = memo(function JournalEntryCard({
         }
         title={title}
         subtitle={subtitle}
-        trailing={
+        action={
           <View style={styles.mood}>
-            <MoodFace mood={mood} size={24} />
-            <AppText
-              variant="caption"
-              color="mutedText"
-              maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}
-              style={styles.moodLabel}
-            >
+            <MoodFace mood={mood} size={22} />
+            <AppText variant="caption" color="mutedText">
               {MOOD_LABELS[mood]}
             </AppText>
           </View>
@@ -95,6 +89,5 @@ export const JournalEntryCard = memo(function JournalEntryCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   rating: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.input },
-  mood: { minWidth: sizes.touchTarget, alignItems: 'center', gap: 2 },
-  moodLabel: { fontSize: 11 },
+  mood: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

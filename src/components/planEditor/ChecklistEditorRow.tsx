@@ -14,7 +14,7 @@ import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 import { Touchable } from '../ui/Touchable';
 
-// A counter under every short item would double the height of the list.
+// A counter above every short item would double the height of the list.
 const COUNTER_MIN_LENGTH = 45;
 
 type Props = {
@@ -36,7 +36,12 @@ export function ChecklistEditorRow({
         const itemName = value.trim() || `empty item ${index + 1}`;
         const characterCount = countCharacters(value);
         return (
-          <>
+          <View style={styles.item}>
+            {characterCount >= COUNTER_MIN_LENGTH && (
+              <AppText variant="caption" color="mutedText" style={styles.counter}>
+                {`${characterCount}/${CHECKLIST_ITEM_MAX_LENGTH}`}
+              </AppText>
+            )}
             <View style={styles.row}>
               <Controller
                 control={control}
@@ -59,7 +64,7 @@ export function ChecklistEditorRow({
               />
               <Input
                 label={`Item ${index + 1}`}
-                placeholder="Tape, gloves, snack…"
+                placeholder="New item"
                 value={value}
                 onChangeText={onChange}
                 hasError={error !== undefined}
@@ -76,17 +81,8 @@ export function ChecklistEditorRow({
                 onPress={onRemove}
               />
             </View>
-            {characterCount >= COUNTER_MIN_LENGTH && (
-              <AppText variant="caption" color="mutedText" style={[styles.detail, styles.counter]}>
-                {`${characterCount}/${CHECKLIST_ITEM_MAX_LENGTH}`}
-              </AppText>
-            )}
-            {error !== undefined && (
-              <View style={styles.detail}>
-                <ErrorMessage message={error} />
-              </View>
-            )}
-          </>
+            {error !== undefined && <ErrorMessage message={error} />}
+          </View>
         );
       }}
     </FormField>
@@ -94,8 +90,8 @@ export function ChecklistEditorRow({
 }
 
 const styles = StyleSheet.create({
+  item: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.sm },
   input: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
-  detail: { marginTop: spacing.xs, marginHorizontal: sizes.touchTarget - spacing.sm },
   counter: { textAlign: 'right' },
 });

@@ -38,7 +38,7 @@ export function PlanFields(props: Props): ReactElement {
         control={control}
         name="label"
         label="Opponent"
-        placeholder="Team or occasion"
+        placeholder="Team name"
         characterLimit={LABEL_MAX_LENGTH}
         isOptional
         autoCapitalize="words"

@@ -33,7 +33,7 @@ export function JournalScreen(): ReactElement {
         <EmptyState
           artwork={<NotebookArtwork />}
           title="No reflections yet"
-          message="After a match, rate it and note one thing to keep and one to work on."
+          message="Rate your match. Note one thing to keep and one to work on."
           actionLabel="Add entry"
           actionIcon="add"
           onAction={addEntry}
