@@ -66,6 +66,7 @@ test('captures the last checklist item above the keyboard', async ({ app, page }
   await app.open();
   await app.press('New plan');
   await app.typeText('Item 5', `${LONGEST_LABEL}!`);
+  await app.capture('plan-editor-long-item');
   await simulateKeyboard(page);
   await expect(app.getByText('Keep this to 60 characters or fewer')).toBeInViewport({ ratio: 0.9 });
   await app.capture('plan-editor-keyboard');
@@ -109,6 +110,7 @@ test('captures the first journal entry', async ({ app, page }) => {
 
   const viewportSize = page.viewportSize();
   await app.typeText('What needs improvement', `${LONGEST_NOTE}!`);
+  await app.capture('journal-editor-long-note');
   await simulateKeyboard(page);
   await expect(app.getByText('Keep this to 500 characters or fewer')).toBeInViewport({
     ratio: 0.9,

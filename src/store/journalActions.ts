@@ -5,7 +5,7 @@ import { applyPlanStatuses } from '../domain/planSchedule';
 import { removeRecords, upsertRecord } from '../domain/records';
 import type { ActionContext } from './persistence';
 
-export type JournalEntryInput = Omit<JournalEntry, 'createdAt' | 'updatedAt'>;
+type JournalEntryInput = Omit<JournalEntry, 'createdAt' | 'updatedAt'>;
 
 export type JournalActions = {
   /** Creates or replaces the entry with `input.id`. A `planId` that matches no plan is dropped. */
