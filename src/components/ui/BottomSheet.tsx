@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.sm },
 });
