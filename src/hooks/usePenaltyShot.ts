@@ -23,6 +23,8 @@ type PenaltyShotControls = {
   startBreath: () => void;
   /** Ends the breath and simulates the shot. */
   kickBall: () => void;
+  /** Shows the result and stores the attempt, if the ball is in flight. */
+  endFlight: () => void;
   retrySave: () => void;
   resetShot: () => void;
 };
@@ -31,8 +33,8 @@ const OUTCOME_HAPTICS = { scored: 'success', saved: 'heavy', missed: 'error' } a
 
 /**
  * Runs a shot through its phases: aim, breath, flight, result. The attempt is stored when the flight
- * ends, so that no list, score or badge toast reveals the outcome early. Leaving the screen or the
- * foreground stores it at once.
+ * ends, so that no list, score or badge toast reveals the outcome early. Leaving the foreground
+ * stores it at once.
  */
 export function usePenaltyShot(setup: PenaltySetup): PenaltyShotControls {
   const { clock, createId, random } = useServices();
@@ -89,9 +91,6 @@ export function usePenaltyShot(setup: PenaltySetup): PenaltyShotControls {
     return () => clearTimeout(timeout);
   }, [shot]);
 
-  const handleUnmount = useEffectEvent(endFlight);
-  useEffect(() => () => handleUnmount(), []);
-
   useForegroundChange((isForeground) => {
     if (isForeground) return;
     if (shot.phase === 'breath') resetShot();
@@ -104,6 +103,7 @@ export function usePenaltyShot(setup: PenaltySetup): PenaltyShotControls {
     hasSaveFailed,
     startBreath: () => setShot({ phase: 'breath' }),
     kickBall,
+    endFlight,
     retrySave() {
       if (shot.phase === 'result') storeAttempt(shot.attempt);
     },

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FOCUS_CYCLE_COUNT } from '../../domain/focus';
+import { FOCUS_CYCLE_COUNT, FOCUS_MODE_DETAILS, type FocusMode } from '../../domain/focus';
 import { type FocusStep, type FocusTimeline, getCyclePosition } from '../../domain/focusTimeline';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -35,6 +35,7 @@ type Props = {
   elapsedMs: number;
   isPaused: boolean;
   cue: string;
+  mode: FocusMode;
 };
 
 function getStepAnnouncement(step: FocusStep, cue: string): string {
@@ -43,7 +44,7 @@ function getStepAnnouncement(step: FocusStep, cue: string): string {
 }
 
 /** The running session. It signals each step and keeps the screen on while it is mounted. */
-export function BreathingGuide({ cue, ...circleProps }: Props): ReactElement {
+export function BreathingGuide({ cue, mode, ...circleProps }: Props): ReactElement {
   const { step, elapsedMs, isPaused } = circleProps;
   const { label, haptic } = STEP_SIGNALS[step.type];
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
@@ -65,16 +66,16 @@ export function BreathingGuide({ cue, ...circleProps }: Props): ReactElement {
         position={getCyclePosition(step, elapsedMs)}
         color={isPaused ? 'statusWarning' : 'focusAccent'}
       />
-      <AppText
-        variant="label"
-        color="mutedText"
-        isCentered
-        maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}
-      >
-        {isBetweenCycles
-          ? `${step.cyclesDone} of ${FOCUS_CYCLE_COUNT} done`
-          : `Breath ${step.cyclesDone + 1} of ${FOCUS_CYCLE_COUNT}`}
-      </AppText>
+      <View style={commonStyles.spaceBetween}>
+        <AppText variant="label" color="mutedText" maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}>
+          {isBetweenCycles
+            ? `${step.cyclesDone} of ${FOCUS_CYCLE_COUNT} done`
+            : `Breath ${step.cyclesDone + 1} of ${FOCUS_CYCLE_COUNT}`}
+        </AppText>
+        <AppText variant="captionBold" maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}>
+          {FOCUS_MODE_DETAILS[mode].seconds.join('-')}
+        </AppText>
+      </View>
       <BreathingCircle {...circleProps}>
         <AppText variant={isCompact ? 'title' : 'hero'} allowFontScaling={false}>
           {isPaused ? 'Paused' : label}

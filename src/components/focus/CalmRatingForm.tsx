@@ -45,6 +45,6 @@ export function CalmRatingForm({ ratings, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md },
+  form: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   title: { gap: 2 },
 });

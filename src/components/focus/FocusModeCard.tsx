@@ -17,7 +17,7 @@ export function FocusModeCard({ mode, isSelected, onPress }: Props): ReactElemen
   const { name, description, seconds } = FOCUS_MODE_DETAILS[mode];
   const [inhaleSeconds, holdSeconds, exhaleSeconds] = seconds;
   const duration = formatMinutesAndSeconds(buildFocusTimeline(mode).durationMs / SECOND_MS);
-  const rhythm = `In ${inhaleSeconds} · Hold ${holdSeconds} · Out ${exhaleSeconds}`;
+  const rhythm = `In ${inhaleSeconds} · Hold ${holdSeconds} · Out\u00a0${exhaleSeconds}`;
   const color = isSelected ? 'focusAccent' : 'mutedText';
   return (
     <Touchable

@@ -16,7 +16,7 @@ const RING_WINDOW_FRACTION = 0.22;
 function describeCalmChange({ calmBefore, calmAfter }: FocusSession): string {
   if (calmBefore === null || calmAfter === null) return 'Not rated';
   if (calmAfter === calmBefore) return 'Calm held steady';
-  return `Calm ${calmAfter > calmBefore ? 'up' : 'down'} ${Math.abs(calmAfter - calmBefore)}`;
+  return `Calm ${calmAfter > calmBefore ? 'rose' : 'fell'} by ${Math.abs(calmAfter - calmBefore)}`;
 }
 
 function describeScore(session: FocusSession): {
@@ -96,6 +96,6 @@ export function FocusResult({ session }: { session: FocusSession }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  result: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  result: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   cue: { gap: spacing.xs },
 });

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type PenaltyAttempt, SCENARIO_DETAILS, ZONE_LABELS } from '../../domain/penalty';
 import { calculatePenaltyReadiness, READINESS_ATTEMPT_COUNT } from '../../domain/scores';
-import { commonStyles } from '../../theme/commonStyles';
-import { formatCount, formatScore } from '../../utils/formatText';
+import { spacing } from '../../theme/metrics';
+import { formatScore } from '../../utils/formatText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -20,10 +20,11 @@ function ReadinessCard({ attemptsOldestFirst }: Props): ReactElement {
   const attempts = attemptsOldestFirst.slice(-READINESS_ATTEMPT_COUNT);
   const readiness = calculatePenaltyReadiness(attempts);
   const scoredCount = attempts.filter(({ outcome }) => outcome === 'scored').length;
+  const isLimited = attempts.length < attemptsOldestFirst.length;
   const caption =
     readiness === null
       ? 'Take your first penalty to get a score'
-      : `${scoredCount} of your last ${formatCount(attempts.length, 'penalty', 'penalties')} scored`;
+      : `Scored ${scoredCount} of ${isLimited ? 'your last ' : ''}${attempts.length}`;
   const spokenValue = readiness === null ? 'none yet' : `${formatScore(readiness)} out of 100`;
   return (
     <Card accessible role="img" aria-label={`Readiness: ${spokenValue}, ${caption}`}>
@@ -56,7 +57,8 @@ const AttemptRow = memo(function AttemptRow({
       <ListRow
         leading={<IconTile icon={icon} color={color} />}
         title={`${label} · ${ZONE_LABELS[attempt.zone]}`}
-        subtitle={`${SCENARIO_DETAILS[attempt.scenario].name}\nPower ${attempt.power} · Pressure ${attempt.pressure}`}
+        overline={SCENARIO_DETAILS[attempt.scenario].name}
+        subtitle={`Power ${attempt.power} · Pressure ${attempt.pressure}`}
       />
     </View>
   );
@@ -71,7 +73,7 @@ export const AttemptHistory = memo(function AttemptHistory({
       <SectionLabel text="Recent attempts" />
       <ReadinessCard attemptsOldestFirst={attemptsOldestFirst} />
       {recentAttempts.length > 0 && (
-        <Card role="list" style={commonStyles.stack}>
+        <Card role="list" style={styles.list}>
           {recentAttempts.map((attempt) => (
             <AttemptRow key={attempt.id} attempt={attempt} />
           ))}
@@ -80,3 +82,5 @@ export const AttemptHistory = memo(function AttemptHistory({
     </>
   );
 });
+
+const styles = StyleSheet.create({ list: { gap: spacing.xl } });

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { type PenaltyAttempt, ZONE_LABELS } from '../../domain/penalty';
 import type { ShotState } from '../../hooks/usePenaltyShot';
 import { colors } from '../../theme/colors';
 import { commonStyles } from '../../theme/commonStyles';
-import { sizes, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { BreathOrb } from '../focus/BreathOrb';
 import { AppText } from '../ui/AppText';
 import { Entrance } from '../ui/Entrance';
@@ -71,23 +71,14 @@ function AimOverlay({ zone }: { zone: number }): ReactElement {
   );
 }
 
-function OutcomeOverlay({
-  attempt,
-  scale,
-}: {
-  attempt: PenaltyAttempt;
-  scale: number;
-}): ReactElement {
+function OutcomeOverlay({ attempt }: { attempt: PenaltyAttempt }): ReactElement {
   const { label, icon, color } = OUTCOME_APPEARANCES[attempt.outcome];
   return (
     <>
-      <Entrance motion="pop" style={getBoxStyle(getBallDestination(attempt), IMPACT, scale)}>
+      <Entrance motion="pop" style={getBoxStyle(getBallDestination(attempt), IMPACT)}>
         <BreathOrb color={color} />
       </Entrance>
-      <Entrance
-        motion="pop"
-        style={[commonStyles.centered, getBoxStyle(PENALTY_SPOT, GRASS, scale)]}
-      >
+      <Entrance motion="pop" style={[commonStyles.centered, getBoxStyle(PENALTY_SPOT, GRASS)]}>
         <View style={[styles.banner, { backgroundColor: colors[color] }]}>
           <Icon name={icon} color="screenBackground" />
           <AppText variant="title" color="screenBackground" allowFontScaling={false}>
@@ -101,20 +92,19 @@ function OutcomeOverlay({
 
 type Props = { zone: number; onZoneChange: (zone: number) => void; shot: ShotState };
 
-/** Spans the screen's content width. */
 export function GoalScene({ zone, onZoneChange, shot }: Props): ReactElement {
-  const scale = (useWindowDimensions().width - 2 * sizes.screenPadding) / SCENE.width;
+  const [scale, setScale] = useState(1);
   const isResult = shot.phase === 'result';
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / SCENE.width)}>
       <Stadium frameColor={isResult ? OUTCOME_APPEARANCES[shot.attempt.outcome].color : 'text'} />
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        {isResult && <OutcomeOverlay attempt={shot.attempt} scale={scale} />}
+        {isResult && <OutcomeOverlay attempt={shot.attempt} />}
         {'attempt' in shot ? (
           <ShotAnimation attempt={shot.attempt} scale={scale} />
         ) : (
           <>
-            <RestingFigures scale={scale} />
+            <RestingFigures />
             <AimOverlay zone={zone} />
           </>
         )}
@@ -129,7 +119,7 @@ export function GoalScene({ zone, onZoneChange, shot }: Props): ReactElement {
             aria-checked={option === zone}
             disabled={shot.phase === 'flight'}
             onPress={() => onZoneChange(option)}
-            style={getBoxStyle(getZoneCentre(option), ZONE, scale)}
+            style={getBoxStyle(getZoneCentre(option), ZONE)}
           />
         ))}
       </View>

@@ -60,12 +60,7 @@ export const KeeperFigure = memo(function KeeperFigure({
         </>,
       )}
       <G transform={`translate(0 ${bodyY})`}>
-        <Path
-          d="M-10 7H10L14 22L3 25L0 18L-3 25L-14 22Z"
-          fill={colors.controlBackground}
-          stroke={colors.screenBackground}
-          strokeLinejoin="round"
-        />
+        <Path d="M-10 7H10L14 22L3 25L0 18L-3 25L-14 22Z" fill={colors.accentFill} />
         <Path d="M-13 -20Q0 -25 13 -20L10 9H-10Z" fill={colors.statusWarning} />
         <Path
           d="M-2.5 -11L1 -14V0"

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from '../../theme/commonStyles';
+import { spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 
 const RULES = [
   {
@@ -38,13 +41,20 @@ export function PenaltyRulesSheet({ onClose }: { onClose: () => void }): ReactEl
         This is rehearsal: pick a spot, breathe, commit. It doesn’t predict a real penalty.
       </AppText>
       {RULES.map(({ icon, color, title, text }) => (
-        <ListRow
-          key={title}
-          leading={<IconTile icon={icon} color={color} />}
-          title={title}
-          subtitle={text}
-        />
+        <Card key={title} style={styles.rule}>
+          <View style={commonStyles.row}>
+            <Icon name={icon} color={color} />
+            <AppText role="heading" variant="bodyBold" style={commonStyles.fill}>
+              {title}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="mutedText">
+            {text}
+          </AppText>
+        </Card>
       ))}
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ rule: { gap: spacing.xs } });

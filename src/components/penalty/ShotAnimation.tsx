@@ -38,18 +38,22 @@ const BALL_FIGURE = (
   </Svg>
 );
 
-export function RestingFigures({ scale }: { scale: number }): ReactElement {
+export function RestingFigures(): ReactElement {
   return (
     <>
-      <View style={getBoxStyle(KEEPER, KEEPER, scale)}>
+      <View style={getBoxStyle(KEEPER, KEEPER)}>
         <KeeperFigure pose="ready" />
       </View>
-      <View style={getBoxStyle(PENALTY_SPOT, BALL, scale)}>{BALL_FIGURE}</View>
+      <View style={getBoxStyle(PENALTY_SPOT, BALL)}>{BALL_FIGURE}</View>
     </>
   );
 }
 
-type Props = { attempt: PenaltyAttempt; scale: number };
+type Props = {
+  attempt: PenaltyAttempt;
+  /** Points per scene unit. */
+  scale: number;
+};
 
 /** Plays the flight and the dive when it mounts. With Reduce Motion on, the last frame fades in. */
 export const ShotAnimation = memo(function ShotAnimation({ attempt, scale }: Props): ReactElement {
@@ -113,7 +117,7 @@ export const ShotAnimation = memo(function ShotAnimation({ attempt, scale }: Pro
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, isMotionReduced && { opacity: progress }]}>
-      <Animated.View style={[getBoxStyle(KEEPER, KEEPER, scale), { transform: keeperTransform }]}>
+      <Animated.View style={[getBoxStyle(KEEPER, KEEPER), { transform: keeperTransform }]}>
         <Animated.View style={[StyleSheet.absoluteFill, { opacity: readyOpacity }]}>
           <KeeperFigure pose="ready" />
         </Animated.View>
@@ -121,7 +125,7 @@ export const ShotAnimation = memo(function ShotAnimation({ attempt, scale }: Pro
           <KeeperFigure pose={keeper.pose} />
         </Animated.View>
       </Animated.View>
-      <Animated.View style={[getBoxStyle(PENALTY_SPOT, BALL, scale), { transform: ballTransform }]}>
+      <Animated.View style={[getBoxStyle(PENALTY_SPOT, BALL), { transform: ballTransform }]}>
         {BALL_FIGURE}
       </Animated.View>
     </Animated.View>

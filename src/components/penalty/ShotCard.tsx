@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type PenaltySetup, ZONE_LABELS } from '../../domain/penalty';
+import { type PenaltyAttempt, type PenaltySetup, ZONE_LABELS } from '../../domain/penalty';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ShotState } from '../../hooks/usePenaltyShot';
 import { commonStyles } from '../../theme/commonStyles';
@@ -9,8 +9,14 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { GoalScene } from './GoalScene';
 import { explainAttempt, formatMissChance, OUTCOME_APPEARANCES } from './penaltyText';
+import { Scoreboard } from './Scoreboard';
 
-type Props = { setup: PenaltySetup; shot: ShotState; onZoneChange: (zone: number) => void };
+type Props = {
+  attemptsOldestFirst: readonly PenaltyAttempt[];
+  setup: PenaltySetup;
+  shot: ShotState;
+  onZoneChange: (zone: number) => void;
+};
 
 const INSTRUCTIONS = {
   aim: 'Tap the goal to pick your spot. Choose early and don’t change your mind.',
@@ -24,13 +30,14 @@ function getAnnouncement(shot: ShotState): string | undefined {
   return `${OUTCOME_APPEARANCES[shot.attempt.outcome].label}. ${explainAttempt(shot.attempt)}`;
 }
 
-/** The goal scene above the chosen zone, its miss chance and an instruction or the result. */
-export function ShotCard({ setup, shot, onZoneChange }: Props): ReactElement {
+/** The scoreboard and goal scene, with the miss chance and an instruction or the result. */
+export function ShotCard({ attemptsOldestFirst, setup, shot, onZoneChange }: Props): ReactElement {
   const announcement = getAnnouncement(shot);
   const isResult = shot.phase === 'result';
   useAnnouncement(announcement);
   return (
     <Card style={styles.card}>
+      <Scoreboard attemptsOldestFirst={attemptsOldestFirst} />
       <GoalScene zone={setup.zone} onZoneChange={onZoneChange} shot={shot} />
       <View style={styles.text}>
         <View style={commonStyles.spaceBetween}>
@@ -53,7 +60,8 @@ export function ShotCard({ setup, shot, onZoneChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
+  // The maximum width keeps the whole scene in view in a wide window.
+  card: { alignSelf: 'center', width: '100%', maxWidth: 480, padding: 0, overflow: 'hidden' },
   text: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + 2 },
   // Two lines, so that the controls below do not move when the message changes.
   message: { minHeight: 36 },

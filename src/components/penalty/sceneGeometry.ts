@@ -1,8 +1,9 @@
+import type { ViewStyle } from 'react-native';
 import { getZoneSide, type PenaltyAttempt } from '../../domain/penalty';
 
 // All values are in scene units. One unit is one point on a 320-point screen.
 
-export type Point = { x: number; y: number };
+type Point = { x: number; y: number };
 
 export const SCENE = { width: 280, height: 212 };
 export const GOAL = { x: 26, y: 30, width: 228, height: 135 };
@@ -64,17 +65,16 @@ export function getKeeperPlacement({ zone, keeperDive, outcome }: PenaltyAttempt
   };
 }
 
-/** The absolute layout of a `width` by `height` box centred on `centre`, at `scale` points a unit. */
+/** The absolute layout, in percentages of the scene, of a box centred on `centre`. */
 export function getBoxStyle(
   centre: Point,
   { width, height }: { width: number; height: number },
-  scale: number,
-): { position: 'absolute'; left: number; top: number; width: number; height: number } {
+): ViewStyle {
   return {
     position: 'absolute',
-    left: (centre.x - width / 2) * scale,
-    top: (centre.y - height / 2) * scale,
-    width: width * scale,
-    height: height * scale,
+    left: `${((centre.x - width / 2) / SCENE.width) * 100}%`,
+    top: `${((centre.y - height / 2) / SCENE.height) * 100}%`,
+    width: `${(width / SCENE.width) * 100}%`,
+    height: `${(height / SCENE.height) * 100}%`,
   };
 }

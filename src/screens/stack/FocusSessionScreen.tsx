@@ -1,4 +1,3 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { BreathingGuide } from '../../components/focus/BreathingGuide';
 import { CalmRatingForm, type CalmRatings } from '../../components/focus/CalmRatingForm';
@@ -14,6 +13,7 @@ import { useActions, useServices } from '../../hooks/useAppStore';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useForegroundChange } from '../../hooks/useForegroundChange';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStopwatch } from '../../hooks/useStopwatch';
 import type { StackScreenProps } from '../../navigation/routes';
 
@@ -30,13 +30,14 @@ const LEAVE_PROMPTS = {
     message: 'Your six breaths still count, but with no ratings this session scores 50 out of 100.',
     confirmLabel: 'Leave without rating',
   },
-  unsaved: {
+  result: {
     title: 'Leave without saving?',
     message: 'This session hasn’t been saved. If you leave now, it’s lost.',
     confirmLabel: 'Leave without saving',
   },
 };
 
+type StageView = { stage: keyof typeof LEAVE_PROMPTS; content: ReactElement; footer: ReactElement };
 type Result = { session: FocusSession; isStored: boolean };
 
 export function FocusSessionScreen({
@@ -53,15 +54,14 @@ export function FocusSessionScreen({
   const [isPaused, setIsPaused] = useState(false);
   const [ratings, setRatings] = useState(NO_RATINGS);
   const [result, setResult] = useState<Result>();
-  const [leaveAction, setLeaveAction] = useState<NavigationAction>();
+  const { isLeavePending, leaveScreen, cancelLeave } = useLeaveGuard(!result?.isStored);
 
   const timeline = useMemo(() => buildFocusTimeline(mode), [mode]);
-  const isRunning = !isPaused && !leaveAction && !isSaving && !result;
+  const isRunning = !isPaused && !isLeavePending && !isSaving && !result;
   const elapsedMs = useStopwatch(isRunning, timeline.durationMs);
   const step = findFocusStep(timeline, elapsedMs);
   const isCompleted = step === undefined;
 
-  usePreventRemove(!result?.isStored, ({ data }) => setLeaveAction(data.action));
   useForegroundChange((isForeground) => {
     if (!isForeground) setIsPaused(true);
   });
@@ -86,28 +86,22 @@ export function FocusSessionScreen({
     void runTask(async () => setResult({ session, isStored: await saveFocusSession(session) }));
   }
 
-  const hasBothRatings = ratings.calmBefore !== null && ratings.calmAfter !== null;
-
-  function confirmLeave(action: NavigationAction): void {
+  function confirmLeave(): void {
     if (result) {
-      navigation.dispatch(action);
+      leaveScreen();
       return;
     }
     const session = createSession(NO_RATINGS);
     void runTask(async () => {
-      if (await saveFocusSession(session)) navigation.dispatch(action);
+      if (await saveFocusSession(session)) leaveScreen();
       else setResult({ session, isStored: false });
     });
   }
 
-  function getStage(): {
-    content: ReactElement;
-    footer: ReactElement;
-    leavePrompt: keyof typeof LEAVE_PROMPTS;
-  } {
+  function renderStage(): StageView {
     if (result) {
       return {
-        leavePrompt: 'unsaved',
+        stage: 'result',
         content: <FocusResult session={result.session} />,
         footer: result.isStored ? (
           <Button label="Done" onPress={() => navigation.goBack()} />
@@ -125,19 +119,19 @@ export function FocusSessionScreen({
     }
     if (!step) {
       return {
-        leavePrompt: 'rating',
+        stage: 'rating',
         content: <CalmRatingForm ratings={ratings} onChange={setRatings} />,
         footer: (
           <Button
             label="Save session"
-            isDisabled={!hasBothRatings}
+            isDisabled={ratings.calmBefore === null || ratings.calmAfter === null}
             onPress={() => saveAndShowResult(createSession(ratings))}
           />
         ),
       };
     }
     return {
-      leavePrompt: 'breathing',
+      stage: 'breathing',
       content: (
         <BreathingGuide
           timeline={timeline}
@@ -145,6 +139,7 @@ export function FocusSessionScreen({
           elapsedMs={elapsedMs}
           isPaused={!isRunning}
           cue={cue}
+          mode={mode}
         />
       ),
       footer: (
@@ -159,22 +154,20 @@ export function FocusSessionScreen({
     };
   }
 
-  const { content, footer, leavePrompt } = getStage();
-  const { name, seconds } = FOCUS_MODE_DETAILS[mode];
+  const { content, footer, stage } = renderStage();
+
   return (
     <Screen
+      // Remounted for each stage, which resets the scroll offset.
+      key={stage}
       glowColor="focusAccent"
-      isScrollable={leavePrompt !== 'breathing'}
-      header={<StackHeader isModal title={`${name} · ${seconds.join('-')}`} />}
+      isScrollable={stage !== 'breathing'}
+      header={<StackHeader isModal title={FOCUS_MODE_DETAILS[mode].name} />}
       footer={footer}
     >
       {content}
-      {leaveAction && (
-        <ConfirmSheet
-          {...LEAVE_PROMPTS[leavePrompt]}
-          onConfirm={() => confirmLeave(leaveAction)}
-          onClose={() => setLeaveAction(undefined)}
-        />
+      {isLeavePending && (
+        <ConfirmSheet {...LEAVE_PROMPTS[stage]} onConfirm={confirmLeave} onClose={cancelLeave} />
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { AttemptHistory } from '../../components/penalty/AttemptHistory';
@@ -14,9 +13,9 @@ import { StackHeader } from '../../components/ui/StackHeader';
 import { type PenaltySetup, SCENARIO_DETAILS } from '../../domain/penalty';
 import { useAppState } from '../../hooks/useAppStore';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePenaltyShot } from '../../hooks/usePenaltyShot';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
-import type { StackScreenProps } from '../../navigation/routes';
 import { commonStyles } from '../../theme/commonStyles';
 
 const INITIAL_SETUP: PenaltySetup = {
@@ -27,18 +26,18 @@ const INITIAL_SETUP: PenaltySetup = {
   keeperRead: 'none',
 };
 
-export function PenaltyScreen({ navigation }: StackScreenProps<'Penalty'>): ReactElement {
+export function PenaltyScreen(): ReactElement {
   const attempts = useAppState((state) => state.penaltyAttempts);
   const isMotionReduced = useReduceMotion();
   const playHaptic = useHaptics();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const [setup, setSetup] = useState(INITIAL_SETUP);
   const [isRulesSheetOpen, setIsRulesSheetOpen] = useState(false);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction>();
-  const { shot, isSaving, hasSaveFailed, startBreath, kickBall, retrySave, resetShot } =
+  const { shot, isSaving, hasSaveFailed, startBreath, kickBall, endFlight, retrySave, resetShot } =
     usePenaltyShot(setup);
 
-  usePreventRemove(hasSaveFailed, ({ data }) => setLeaveAction(data.action));
+  const isUnsaved = shot.phase === 'flight' || isSaving || hasSaveFailed;
+  const { isLeavePending, leaveScreen, cancelLeave } = useLeaveGuard(isUnsaved, endFlight);
 
   useEffect(() => {
     if (shot.phase === 'breath' || shot.phase === 'flight') {
@@ -49,14 +48,19 @@ export function PenaltyScreen({ navigation }: StackScreenProps<'Penalty'>): Reac
   function changeSetup(changes: Partial<PenaltySetup>): void {
     playHaptic('selection');
     setSetup((previousSetup) => ({ ...previousSetup, ...changes }));
-    if (shot.phase === 'result' && !isSaving && !hasSaveFailed) resetShot();
+    if (shot.phase === 'result' && !isUnsaved) resetShot();
+  }
+
+  function openRulesSheet(): void {
+    if (shot.phase === 'breath') resetShot();
+    setIsRulesSheetOpen(true);
   }
 
   function renderFooter(): ReactElement {
     if (hasSaveFailed) {
       return (
         <>
-          <ErrorMessage message="This shot isn’t stored yet" />
+          <ErrorMessage message="Shot not stored yet" />
           <View style={commonStyles.columns}>
             <Button
               label="Discard"
@@ -80,7 +84,7 @@ export function PenaltyScreen({ navigation }: StackScreenProps<'Penalty'>): Reac
       <Button
         label={shot.phase === 'result' ? 'Shoot again' : 'Shoot'}
         icon="football"
-        isDisabled={shot.phase === 'flight' || isSaving}
+        isDisabled={isUnsaved}
         onPress={startBreath}
       />
     );
@@ -90,7 +94,7 @@ export function PenaltyScreen({ navigation }: StackScreenProps<'Penalty'>): Reac
     <IconButton
       label="How penalties work"
       icon="information-circle-outline"
-      onPress={() => setIsRulesSheetOpen(true)}
+      onPress={openRulesSheet}
     />
   );
 
@@ -101,18 +105,23 @@ export function PenaltyScreen({ navigation }: StackScreenProps<'Penalty'>): Reac
       footer={renderFooter()}
     >
       <ScrollView ref={scrollViewRef} contentContainerStyle={commonStyles.screenContent}>
-        <ShotCard setup={setup} shot={shot} onZoneChange={(zone) => changeSetup({ zone })} />
+        <ShotCard
+          attemptsOldestFirst={attempts}
+          setup={setup}
+          shot={shot}
+          onZoneChange={(zone) => changeSetup({ zone })}
+        />
         <ShotControls setup={setup} onChange={changeSetup} />
         <AttemptHistory attemptsOldestFirst={attempts} />
       </ScrollView>
       {isRulesSheetOpen && <PenaltyRulesSheet onClose={() => setIsRulesSheetOpen(false)} />}
-      {leaveAction && (
+      {isLeavePending && hasSaveFailed && (
         <ConfirmSheet
           title="Leave without saving?"
           message="Your last shot hasn’t been stored. If you leave now, it’s lost."
           confirmLabel="Leave without saving"
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onClose={() => setLeaveAction(undefined)}
+          onConfirm={leaveScreen}
+          onClose={cancelLeave}
         />
       )}
     </Screen>
