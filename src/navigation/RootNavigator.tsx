@@ -54,7 +54,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Match" component={MatchScreen} />
         <Stack.Screen name="WarmupPicker" component={WarmupPickerScreen} />
         <Stack.Screen name="FocusSetup" component={FocusSetupScreen} />
-        <Stack.Screen name="Penalty" component={PenaltyScreen} />
+        {/* From iOS 26 a swipe anywhere goes back, which would compete with the sliders. */}
+        <Stack.Screen
+          name="Penalty"
+          component={PenaltyScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="HowItWorks" component={HowItWorksScreen} />
