@@ -8,6 +8,15 @@ async function skipSeconds(page, seconds) {
   for (let elapsed = 0; elapsed < seconds; elapsed += 1) await page.clock.fastForward(1000);
 }
 
+/** Fixes the time during the capture, so that axe cannot measure a prompt while it fades in. */
+async function captureStep({ app, page }, name) {
+  await page.clock.fastForward(400);
+  const timeMs = await page.evaluate(() => Date.now());
+  await page.clock.setFixedTime(timeMs);
+  await app.capture(name);
+  await page.clock.setSystemTime(timeMs);
+}
+
 test('captures the focus setup', async ({ app }) => {
   await app.open({
     collections: {
@@ -36,8 +45,8 @@ test('captures a focus session from start to result', async ({ app, page }) => {
   await app.press('Focus');
   await app.press('First Actions', 'radio');
   await app.press('Start');
-  await skipSeconds(page, 6);
-  await app.capture('focus-breathing');
+  await skipSeconds(page, 5);
+  await captureStep({ app, page }, 'focus-breathing');
   await app.press('Pause');
   await app.capture('focus-paused');
   await app.press('Close');
@@ -45,7 +54,7 @@ test('captures a focus session from start to result', async ({ app, page }) => {
   await app.press('Cancel');
   await app.press('Resume');
   while (!(await app.getByText('First duel').isVisible())) await skipSeconds(page, 1);
-  await app.capture('focus-rehearsal');
+  await captureStep({ app, page }, 'focus-rehearsal');
   await skipSeconds(page, 100);
   await app.press('Calm before 4', 'radio');
   await app.capture('focus-rating');
@@ -61,7 +70,7 @@ test('captures the longest cue and a failed write', async ({ app, page }) => {
   await app.press('Confidence', 'radio');
   await app.press('Start');
   await skipSeconds(page, 13);
-  await app.capture('focus-longest-cue');
+  await captureStep({ app, page }, 'focus-longest-cue');
   await app.rejectWrites();
   await app.press('Close');
   await app.press('Stop session');

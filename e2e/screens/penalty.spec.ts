@@ -11,11 +11,11 @@ test.beforeEach(({ page }) =>
 
 async function takeShot({ app, page }, { zone, dive, isMissed = false }) {
   await app.press(zone, 'radio');
-  await app.press('Shoot');
   await page.evaluate(
     (draws) => (window.fixedDraws = draws),
     [isMissed ? 0 : 0.99, DIVE_DRAWS[dive]],
   );
+  await app.press('Shoot');
   await page.clock.fastForward(2000);
   await page.getByRole('button', { name: /Shoot again|Retry/ }).waitFor();
 }

@@ -62,7 +62,7 @@ export function ShotCard({ attemptsOldestFirst, setup, shot, onZoneChange }: Pro
 const styles = StyleSheet.create({
   // The maximum width keeps the whole scene in view in a wide window.
   card: { alignSelf: 'center', width: '100%', maxWidth: 480, padding: 0, overflow: 'hidden' },
-  text: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + 2 },
+  text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   // Two lines, so that the controls below do not move when the message changes.
   message: { minHeight: 36 },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KEEPER_READS, type PenaltySetup, SCENARIO_DETAILS, SCENARIOS } from '../../domain/penalty';
-import { spacing } from '../../theme/metrics';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/Field';
@@ -48,4 +47,4 @@ export function ShotControls({ setup, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ sliders: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ sliders: { paddingVertical: 0 } });

@@ -5,10 +5,10 @@ import { getZoneSide, type PenaltyAttempt } from '../../domain/penalty';
 
 type Point = { x: number; y: number };
 
-export const SCENE = { width: 280, height: 212 };
+export const SCENE = { width: 280, height: 208 };
 export const GOAL = { x: 26, y: 30, width: 228, height: 135 };
 export const ZONE = { width: GOAL.width / 3, height: GOAL.height / 3 };
-export const PENALTY_SPOT: Point = { x: 140, y: 192 };
+export const PENALTY_SPOT: Point = { x: 140, y: 189 };
 
 /** The keeper's sprite rotates about its centre. `reach` is from there to the stretched gloves. */
 export const KEEPER = { width: 80, height: 124, x: 140, y: 107, reach: 54 };
@@ -20,7 +20,7 @@ const DIRECTIONS = { left: -1, centre: 0, right: 1 };
 const WIDE_DISTANCE = GOAL.width / 2 + 14;
 const OVER_BAR_Y = GOAL.y - 16;
 const CORNER_OFFSET = 16;
-const PAST_BODY_OFFSET = 27;
+const PAST_BODY_OFFSET = 31;
 const SHORT_DIVE_OFFSET = 14;
 
 export function getZoneCentre(zone: number): Point {

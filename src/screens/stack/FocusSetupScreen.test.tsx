@@ -77,7 +77,7 @@ test('preselects the cue of a plan that the player links', async () => {
 
 test('links the plan of the match screen that opened it, and returns there', async () => {
   const app = await renderApp({ plans: [LATER_PLAN] });
-  await press(/Northside Rovers/);
+  await press('Open match plan');
   await press('Start focus');
   expect(await startAndStopSession(app)).toMatchObject({ planId: LATER_PLAN.id });
   expect(screen.getByRole('heading', { name: 'Match plan' })).toBeOnTheScreen();
