@@ -58,7 +58,7 @@ test('captures Home, Prepare and a played match with a season', async ({ app, pa
   await expect(app.getByText('Plan deleted')).toBeVisible();
   await app.capture('prepare-deleted');
 
-  await app.press('Plan deleted', 'alert');
+  await expect(app.getByText('Plan deleted')).toBeHidden();
   await getButton(page, /Rated \d+$/).click();
   await scrollTo(app.getByRole('button', 'Open journal entry'));
   await app.capture('match-played');

@@ -148,3 +148,11 @@ test('returns to the list when the plan is deleted', async () => {
   expect(screen.getByText('No plans yet')).toBeOnTheScreen();
   expect(screen.getByRole('alert', { name: 'Plan deleted' })).toBeOnTheScreen();
 });
+
+test('closes when the plan is deleted in the editor above it', async () => {
+  await openMatch();
+  await press('Edit plan');
+  await press('Delete');
+  await pressInSheet('Delete plan');
+  expect(screen.getByText('No plans yet')).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import {
   buildWarmupRun,
 } from '../../../test/builders';
 import { advanceTime, suspendApp } from '../../../test/device';
-import { openTab, press, renderApp } from '../../../test/renderApp';
+import { openTab, press, renderApp, typeText } from '../../../test/renderApp';
 import * as appTextModule from '../../components/ui/AppText';
 
 const MINUTE_MS = 60_000;
@@ -165,6 +165,17 @@ describe('Up next', () => {
     await renderApp({ plans: [playedPlan] });
     await press('Reflect');
     expect(screen.getByText(playedPlan.goal)).toBeOnTheScreen();
+  });
+
+  test('saves a linked reflection in five taps', async () => {
+    const app = await renderApp({ plans: [playedPlan] });
+    await press('Reflect');
+    await press('Rating 8', 'radio');
+    await press('Good', 'radio');
+    await press(/^CB/, 'radio');
+    await typeText('What went well', 'Won my headers');
+    await press('Save entry');
+    expect(app.getStoredRecords('journalEntries')).toMatchObject([{ planId: playedPlan.id }]);
   });
 
   test('keeps a dismissed reflection away after a restart', async () => {
