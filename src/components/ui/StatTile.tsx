@@ -4,8 +4,8 @@ import type { ColorName } from '../../theme/colors';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-// Above this scale, a word such as "penalties" breaks in a half-width tile on a small phone.
-const MAX_TILE_TEXT_SCALE = 1.5;
+// Above this scale, a label such as "READINESS" breaks in a half-width tile on a small phone.
+const MAX_TILE_TEXT_SCALE = 1.3;
 
 type Props = {
   label: string;
