@@ -9,10 +9,9 @@ import { applyPlanStatuses, unlinkPlan } from '../domain/planSchedule';
 import { removeRecords, updateRecords, upsertRecord } from '../domain/records';
 import type { ActionContext } from './persistence';
 
-export type PlanInput = Omit<
-  MatchPlan,
-  'status' | 'isReflectionDismissed' | 'createdAt' | 'updatedAt'
-> & { checklist: Pick<ChecklistItem, 'id' | 'text' | 'done'>[] };
+type PlanInput = Omit<MatchPlan, 'status' | 'isReflectionDismissed' | 'createdAt' | 'updatedAt'> & {
+  checklist: Pick<ChecklistItem, 'id' | 'text' | 'done'>[];
+};
 
 export type PlanActions = {
   /** Creates or replaces the plan with `input.id`, and its whole checklist. */
