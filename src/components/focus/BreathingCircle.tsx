@@ -19,13 +19,14 @@ const KEYFRAME_INTERVAL_MS = 250;
 const EXHALED_SCALE = 0.6;
 const EXHALED_OPACITY = 0.3;
 
-type Props = {
+export type BreathingState = {
   timeline: FocusTimeline;
   step: FocusStep;
   elapsedMs: number;
   isPaused: boolean;
-  children: ReactNode;
 };
+
+type Props = BreathingState & { children: ReactNode };
 
 /** Maps `timeMs` to `getBreathLevel` by keyframes, which the native driver can evaluate. */
 function interpolateBreathLevel(

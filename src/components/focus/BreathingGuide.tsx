@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FOCUS_CYCLE_COUNT, FOCUS_MODE_DETAILS, type FocusMode } from '../../domain/focus';
-import { type FocusStep, type FocusTimeline, getCyclePosition } from '../../domain/focusTimeline';
+import { type FocusStep, getCyclePosition } from '../../domain/focusTimeline';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -13,7 +13,7 @@ import { MAX_DISPLAY_TEXT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { Entrance } from '../ui/Entrance';
 import { SegmentedProgress } from '../ui/SegmentedProgress';
-import { BreathingCircle } from './BreathingCircle';
+import { BreathingCircle, type BreathingState } from './BreathingCircle';
 
 // With eyes closed, inhale is one firm pulse, hold one soft pulse and exhale two pulses.
 const STEP_SIGNALS: Record<FocusStep['type'], { label: string; haptic?: HapticPattern }> = {
@@ -29,14 +29,7 @@ const CYCLE_WEIGHTS = Array<number>(FOCUS_CYCLE_COUNT).fill(1);
 const COMPACT_WINDOW_HEIGHT = 700;
 const LONG_CUE_LENGTH = 30;
 
-type Props = {
-  timeline: FocusTimeline;
-  step: FocusStep;
-  elapsedMs: number;
-  isPaused: boolean;
-  cue: string;
-  mode: FocusMode;
-};
+type Props = BreathingState & { cue: string; mode: FocusMode };
 
 function getStepAnnouncement(step: FocusStep, cue: string): string {
   if (step.type === 'cue') return `Your cue: ${cue}`;

@@ -40,7 +40,7 @@ function describeScore(session: FocusSession): {
 }
 
 export function FocusResult({ session }: { session: FocusSession }): ReactElement {
-  const ringSize = useWindowDimensions().height * RING_WINDOW_FRACTION;
+  const ringSize = Math.round(useWindowDimensions().height * RING_WINDOW_FRACTION);
   const { score, title, explanation } = describeScore(session);
   const scoreLabel = score === null ? 'No focus score' : `Focus score: ${score} out of 100`;
   useAnnouncement(`${title}. ${scoreLabel}`);
