@@ -80,6 +80,7 @@ test('captures the recovery screen', async ({ app, page }) => {
   // React logs the error that the boundary catches.
   await page.evaluate(() => {
     console.error = () => undefined;
+    // eslint-disable-next-line no-extend-native -- Progress formats a count while it renders.
     Number.prototype.toLocaleString = () => {
       throw new Error('Injected render failure');
     };

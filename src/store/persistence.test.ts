@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { buildJournalEntry } from '../../test/builders';
+import { buildFocusSession, buildJournalEntry } from '../../test/builders';
 import { createFakeServices } from '../../test/fakeServices';
 import { launchStore } from '../../test/launchStore';
 import { createMemoryStorage } from '../../test/memoryStorage';
+import { serializeCollections } from '../../test/serializeCollections';
 import { createRepository } from '../storage/repository';
 import { INITIAL_STATE } from './appState';
 import { createPersistence } from './persistence';
@@ -25,4 +26,20 @@ test('save refuses an invalid record with a toast', async () => {
   expect(app.getMessages()).toEqual([
     'Couldn’t save. Nothing is lost. Check what you entered and try again.',
   ]);
+});
+
+describe('a link to a plan that is not stored', () => {
+  test('is dropped from a new record', async () => {
+    const app = await launchStore(createMemoryStorage());
+    await app.saveFocusSession(buildFocusSession({ planId: 'deleted-plan' }));
+    expect(app.getState().focusSessions[0]).not.toHaveProperty('planId');
+  });
+
+  test('is kept on a stored record, whose plan a backup can bring back', async () => {
+    const session = buildFocusSession({ planId: 'damaged-plan' });
+    const values = { ...serializeCollections({ focusSessions: [session] }), 'floodlit:plans': '{' };
+    const app = await launchStore(createMemoryStorage(values));
+    await app.saveFocusSession(buildFocusSession());
+    expect(app.getState().focusSessions[0]).toEqual(session);
+  });
 });
