@@ -1,12 +1,8 @@
 import { buildFocusSession, buildPlan } from '../../test/builders';
 import { test } from '../support/fixtures';
+import { skipSeconds } from '../support/steps';
 
 const LONGEST_CUE = 'Watch the winger’s hips, show him wide and wait for the help';
-
-/** Jumps in steps that the stopwatch counts in full, without drawing the frames between them. */
-async function skipSeconds(page, seconds) {
-  for (let elapsed = 0; elapsed < seconds; elapsed += 1) await page.clock.fastForward(1000);
-}
 
 /** Fixes the time during the capture, so that axe cannot measure a prompt while it fades in. */
 async function captureStep({ app, page }, name) {
