@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { findImminentPlan, getPlanSchedule } from '../domain/planSchedule';
 import { upsertRecord } from '../domain/records';
 import type { RoutineId } from '../domain/warmupRoutines';
-import { type ActiveWarmup, type WarmupRun, warmupRunSchema } from '../domain/warmupRun';
+import { type ActiveWarmup, warmupRunSchema } from '../domain/warmupRun';
 import {
   addWarmupEvent,
   createActiveWarmup,
@@ -10,6 +10,7 @@ import {
   getEndedRun,
   rebaseWarmup,
 } from '../domain/warmupTimer';
+import { ignoreStorageError } from '../storage/storageError';
 import type { WarmupResult } from './appState';
 import type { ActionContext } from './persistence';
 
@@ -42,9 +43,10 @@ export function createWarmupActions(context: ActionContext): WarmupActions {
 
   /** Evaluated inside the transaction, so a queued write cannot restore a run that is gone. */
   function getRecordsToStore(): readonly ActiveWarmup[] {
-    const { activeWarmups, warmupClockMs, warmupResult } = store.getState();
+    const { activeWarmups, warmupClockMs, warmupResult, warmupRuns } = store.getState();
     // An ended run stays stored until its record is, so that the next launch can store it.
-    if (warmupResult && warmupResult.saveStatus !== 'saved') return [warmupResult.warmup];
+    if (warmupResult && !warmupRuns.some(({ id }) => id === warmupResult.run.id))
+      return [warmupResult.warmup];
     return activeWarmups.map((warmup) =>
       warmupClockMs === null ? warmup : addWarmupEvent(warmup, 'checkpoint', warmupClockMs),
     );
@@ -53,27 +55,18 @@ export function createWarmupActions(context: ActionContext): WarmupActions {
   // Bypasses `saveSilently`, which would replace newer state with the record that it wrote.
   async function storeCheckpoint(): Promise<void> {
     lastCheckpointMs = services.clock.getNow().getTime();
-    hasCheckpointFailed = await repository
+    const storedCollections = await repository
       .update(['activeWarmups'], () => ({ activeWarmups: getRecordsToStore() }))
-      .then(
-        () => false,
-        () => true,
-      );
-  }
-
-  function saveRun(run: WarmupRun): Promise<boolean> {
-    return save(['warmupRuns', 'activeWarmups'], ({ warmupRuns }) => {
-      const planId = store.getState().plans.find(({ id }) => id === run.planId)?.id;
-      return {
-        warmupRuns: upsertRecord(warmupRuns, v.parse(warmupRunSchema, { ...run, planId })),
-        activeWarmups: [],
-      };
-    });
+      .catch(ignoreStorageError);
+    hasCheckpointFailed = !storedCollections;
   }
 
   async function saveResult(result: WarmupResult): Promise<void> {
     const previousBadgeIds = store.getState().badgeUnlocks.map(({ badgeId }) => badgeId);
-    const isStored = await saveRun(result.run);
+    const isStored = await save(['warmupRuns', 'activeWarmups'], ({ warmupRuns }) => ({
+      warmupRuns: upsertRecord(warmupRuns, v.parse(warmupRunSchema, result.run)),
+      activeWarmups: [],
+    }));
     const { warmupResult, badgeUnlocks } = store.getState();
     if (warmupResult?.run !== result.run || warmupResult.saveStatus === 'saved') return;
 
