@@ -57,7 +57,7 @@ test('captures a stopped warm-up whose write fails', async ({ app, page }) => {
   await app.press('Warm-up');
   await app.capture('warmup-picker-no-plan');
   await app.press('Start Quick activation');
-  await app.getByRole('button', 'Stop').or(app.getByRole('button', 'Start now')).waitFor();
+  await page.getByRole('timer').waitFor();
   await page.clock.fastForward(230_000);
   await app.press('Stop');
   await app.capture('warmup-stop-sheet');

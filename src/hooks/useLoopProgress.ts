@@ -1,29 +1,29 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Animated, Easing } from 'react-native';
 import { useAnimatedValue } from './useAnimatedValue';
 import { useReduceMotion } from './useReduceMotion';
 
-/** Repeats from 0 to 1 on the native driver. It rests at 0 when not playing or with Reduce Motion. */
-export function useLoopProgress(durationMs: number, isPlaying: boolean): Animated.Value {
-  const progress = useAnimatedValue(0);
-  const isMotionReduced = useReduceMotion();
+export type LoopProgress = ReturnType<typeof Animated.modulo>;
+
+/**
+ * Repeats from 0 to 1 every `loopMs`, for at least `playMs`, as one animation on the native driver.
+ * It rests at 0 when `playMs` is 0 or Reduce Motion is on.
+ */
+export function useLoopProgress(loopMs: number, playMs: number): LoopProgress {
+  const elapsedLoops = useAnimatedValue(0);
+  const loopCount = useReduceMotion() ? 0 : Math.ceil(playMs / loopMs);
 
   useEffect(() => {
-    if (!isPlaying || isMotionReduced) return undefined;
-    const loop = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: durationMs,
-        easing: Easing.linear,
-        useNativeDriver: true,
-      }),
-    );
-    loop.start();
-    return () => {
-      loop.stop();
-      progress.setValue(0);
-    };
-  }, [progress, durationMs, isPlaying, isMotionReduced]);
+    if (loopCount === 0) return undefined;
+    Animated.timing(elapsedLoops, {
+      toValue: loopCount,
+      duration: loopCount * loopMs,
+      easing: Easing.linear,
+      useNativeDriver: true,
+    }).start();
+    // Setting the value also stops the animation.
+    return () => elapsedLoops.setValue(0);
+  }, [elapsedLoops, loopCount, loopMs]);
 
-  return progress;
+  return useMemo(() => Animated.modulo(elapsedLoops, 1), [elapsedLoops]);
 }

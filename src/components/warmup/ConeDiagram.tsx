@@ -15,7 +15,7 @@ const WAYPOINTS = [
   { x: 88, y: 38 },
   { x: 32, y: 16 },
 ];
-/** Two keyframes of running and one of planting for each leg of the route. */
+/** At each waypoint the marker plants for one interval, then runs for two. */
 const MARKER_KEYFRAMES = WAYPOINTS.flatMap((point, index) => {
   const next = WAYPOINTS[index + 1] ?? point;
   return [point, point, { x: (point.x + next.x) / 2, y: (point.y + next.y) / 2 }];
@@ -26,8 +26,8 @@ const CONES_PATH = WAYPOINTS.map(({ x, y }) => {
 }).join('');
 
 /** A zigzag between cones, seen from above. */
-export function ConeDiagram({ isPlaying }: { isPlaying: boolean }): ReactElement {
-  const progress = useLoopProgress(LOOP_DURATION_MS, isPlaying);
+export function ConeDiagram({ playMs }: { playMs: number }): ReactElement {
+  const progress = useLoopProgress(LOOP_DURATION_MS, playMs);
   const translateX = interpolateKeyframes(
     progress,
     MARKER_KEYFRAMES.map(({ x }) => x),

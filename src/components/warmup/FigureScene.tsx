@@ -16,11 +16,11 @@ const BALL_SIZE = 14;
 /** The ball rolls away from a touch, and the player catches up with it. */
 const BALL_OFFSETS = [22, 36, 41, 39, 32, 22];
 
-type Props = { animation: FigureAnimation; isPlaying: boolean };
+type Props = { animation: FigureAnimation; playMs: number };
 
-export function FigureScene({ animation, isPlaying }: Props): ReactElement {
+export function FigureScene({ animation, playMs }: Props): ReactElement {
   const { durationMs, stripeCount = 0, offsetX = 0, hasBall } = animation;
-  const progress = useLoopProgress(durationMs, isPlaying);
+  const progress = useLoopProgress(durationMs, playMs);
   const grassX = interpolateKeyframes(progress, [0, -stripeCount * STRIPE_PERIOD]);
   const ballTransform = [
     {

@@ -5,6 +5,7 @@ import { LEAD_IN_SECONDS } from '../../domain/warmupTimer';
 import { useWarmupTimer } from '../../hooks/useWarmupTimer';
 import type { ColorName } from '../../theme/colors';
 import { commonStyles } from '../../theme/commonStyles';
+import { spacing } from '../../theme/metrics';
 import { formatMinutesAndSeconds } from '../../utils/formatDate';
 import { AppText } from '../ui/AppText';
 import { ProgressRing } from '../ui/ProgressRing';
@@ -70,4 +71,6 @@ export function PhaseCountdown({ warmup, color }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ area: { flex: 1, minHeight: MIN_RING_SIZE } });
+const styles = StyleSheet.create({
+  area: { flex: 1, minHeight: MIN_RING_SIZE, marginVertical: spacing.xs },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import type { LoopProgress } from '../../hooks/useLoopProgress';
 import { type ColorName, colors } from '../../theme/colors';
 import { BONE_LENGTHS, type FigureFrame } from './figureFrames';
 import { interpolateKeyframes } from './scene';
@@ -41,7 +42,7 @@ function Segment({ rotate, top = 0, shape, children }: SegmentProps): ReactEleme
   );
 }
 
-type Props = { frames: readonly FigureFrame[]; progress: Animated.Value };
+type Props = { frames: readonly FigureFrame[]; progress: LoopProgress };
 
 /** A jointed player who stands on the top left corner of the parent. */
 export function PlayerFigure({ frames, progress }: Props): ReactElement {

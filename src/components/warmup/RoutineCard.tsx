@@ -6,8 +6,8 @@ import { commonStyles } from '../../theme/commonStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { formatMinutesAndSeconds } from '../../utils/formatDate';
 import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
 import { SegmentedProgress } from '../ui/SegmentedProgress';
 import { Touchable } from '../ui/Touchable';
 import { formatSpokenDuration } from './formatSpokenDuration';
@@ -22,84 +22,92 @@ type Props = {
   routine: WarmupRoutine;
   /** Why this routine is the suggested one. */
   suggestion?: string;
-  isDisabled: boolean;
-  onStart: () => void;
+  /** Omitted while another run is in progress. */
+  onStart?: () => void;
 };
 
-export function RoutineCard({ routine, suggestion, isDisabled, onStart }: Props): ReactElement {
+/** The button lies behind the text: the whole card starts the routine, and each row is still read. */
+export function RoutineCard({ routine, suggestion, onStart }: Props): ReactElement {
   const { id, name, phases } = routine;
-  const totalSeconds = sumPhaseSeconds(phases);
+  const { icon, color } = ROUTINE_ICONS[id];
   const isSuggested = suggestion !== undefined;
-  const spokenPhases = phases.map(
-    (phase) => `${phase.name}, ${formatSpokenDuration(phase.seconds)}`,
-  );
-  const hint = [suggestion, formatSpokenDuration(totalSeconds), ...spokenPhases]
-    .filter(Boolean)
-    .join('. ');
-
   return (
-    <Touchable
-      disabled={isDisabled}
-      label={`Start ${name}`}
-      accessibilityHint={hint}
-      onPress={onStart}
-      style={[styles.card, isSuggested && styles.suggestedCard]}
-    >
-      {isSuggested && (
-        <AppText variant="label" color="accentText">
-          {suggestion}
-        </AppText>
-      )}
-      <View style={commonStyles.row}>
-        <IconTile {...ROUTINE_ICONS[id]} />
-        <View style={commonStyles.fill}>
-          <AppText variant="heading">{name}</AppText>
-          <AppText variant="caption" color="mutedText">
-            {`${totalSeconds / 60} min · ${phases.length} phases`}
-          </AppText>
-        </View>
-        <View
-          style={[commonStyles.centered, styles.playMark, isSuggested && styles.suggestedPlayMark]}
+    <Card>
+      {onStart && (
+        <Touchable
+          label={`Start ${name}`}
+          onPress={onStart}
+          style={[StyleSheet.absoluteFill, styles.button, isSuggested && styles.suggestedButton]}
         >
-          <Icon name="play" size={20} color="onAccentFill" />
-        </View>
-      </View>
-      <SegmentedProgress
-        weights={phases.map(({ seconds }) => seconds)}
-        position={phases.length}
-        color={ROUTINE_ICONS[id].color}
-      />
-      <View style={styles.phases}>
-        {phases.map((phase) => (
-          <View key={phase.name} style={commonStyles.row}>
-            <AppText variant="caption" style={commonStyles.fill}>
-              {phase.name}
-            </AppText>
-            <AppText variant="caption" color="mutedText" style={styles.phaseTime}>
-              {formatMinutesAndSeconds(phase.seconds)}
+          <View
+            style={[
+              commonStyles.centered,
+              styles.playMark,
+              isSuggested && styles.suggestedPlayMark,
+            ]}
+          >
+            <Icon name="play" size={20} color="onAccentFill" />
+          </View>
+        </Touchable>
+      )}
+      <View style={[commonStyles.stack, styles.content]}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading">
+            {name}
+          </AppText>
+          <View style={styles.duration}>
+            <Icon name={icon} size={14} color={color} />
+            <AppText variant="caption" color="mutedText" style={commonStyles.fill}>
+              {`${sumPhaseSeconds(phases) / 60} min · ${phases.length} phases`}
             </AppText>
           </View>
-        ))}
+        </View>
+        {isSuggested && (
+          <AppText variant="captionBold" color="accentText">
+            {suggestion}
+          </AppText>
+        )}
+        <SegmentedProgress
+          weights={phases.map(({ seconds }) => seconds)}
+          position={phases.length}
+          color={color}
+        />
+        <View style={styles.phases}>
+          {phases.map((phase) => (
+            <View
+              key={phase.name}
+              accessible
+              role="group"
+              aria-label={`${phase.name}, ${formatSpokenDuration(phase.seconds)}`}
+              style={commonStyles.row}
+            >
+              <AppText variant="caption" style={commonStyles.fill}>
+                {phase.name}
+              </AppText>
+              <AppText variant="caption" color="mutedText" style={styles.phaseTime}>
+                {formatMinutesAndSeconds(phase.seconds)}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </View>
-    </Touchable>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.cardBackground,
-  },
-  suggestedCard: { borderWidth: 1.5, borderColor: colors.accentFill },
+  button: { alignItems: 'flex-end', padding: spacing.lg, borderRadius: radii.card },
+  suggestedButton: { borderWidth: 1, borderColor: colors.accentFill },
   playMark: {
     width: sizes.iconTile,
     height: sizes.iconTile,
-    borderRadius: radii.hero,
+    borderRadius: sizes.iconTile / 2,
     backgroundColor: colors.controlBackground,
   },
   suggestedPlayMark: { backgroundColor: colors.accentFill },
+  content: { pointerEvents: 'none' },
+  header: { paddingRight: sizes.iconTile + spacing.sm },
+  duration: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   phases: { gap: spacing.xs },
   phaseTime: { fontVariant: ['tabular-nums'] },
 });

@@ -36,7 +36,7 @@ export function RoutineProgress({ warmup }: { warmup: ActiveWarmup }): ReactElem
           maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
           style={commonStyles.fill}
         >
-          {`${name} · ${phaseIndex + 1} of ${phases.length}`}
+          {`${name} · ${phaseIndex + 1}\u00A0of\u00A0${phases.length}`}
         </AppText>
         <AppText
           variant="bodyBold"

@@ -84,7 +84,12 @@ export function RunningWarmup({ warmup }: { warmup: ActiveWarmup }): ReactElemen
         {/* Scrolls only when enlarged text does not fit. */}
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={[commonStyles.screenContent, styles.content]}
+          persistentScrollbar
+          contentContainerStyle={[
+            commonStyles.screenContent,
+            styles.content,
+            !hasSpaceForFigure && styles.compactContent,
+          ]}
         >
           <Entrance key={phaseIndex} motion="rise" style={styles.phase}>
             <AppText
@@ -121,6 +126,7 @@ export function RunningWarmup({ warmup }: { warmup: ActiveWarmup }): ReactElemen
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
+  compactContent: { gap: spacing.sm },
   phase: { gap: spacing.xs },
   // Two lines, so that the ring keeps its size from phase to phase.
   instruction: { minHeight: 42 },

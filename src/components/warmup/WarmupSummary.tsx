@@ -65,14 +65,14 @@ export function WarmupSummary({ result, onDone, onStartFocus }: Props): ReactEle
       <SummaryHeadline run={run} outcome={outcome} plan={plan} />
       <View style={commonStyles.columns}>
         <StatTile label="Time" value={formatMinutesAndSeconds(run.secondsDone)} />
-        <StatTile label="Routines done" value={String(completedCount)} />
+        <StatTile label="Routines" value={String(completedCount)} />
       </View>
       {hasFailed && (
         <Card accessible tint="accentText">
           <ListRow
             leading={<IconTile icon="alert-circle" color="accentText" />}
             title="Not saved yet"
-            subtitle="Your result is still here. Tap Retry to keep it."
+            subtitle="Tap Retry to keep this result."
           />
         </Card>
       )}

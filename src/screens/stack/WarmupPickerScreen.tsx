@@ -15,6 +15,7 @@ import { ROUTINE_IDS, suggestRoutine, WARMUP_ROUTINES } from '../../domain/warmu
 import { useAppState } from '../../hooks/useAppStore';
 import { MINUTE_MS, useNow } from '../../hooks/useNow';
 import { usePlanSchedule } from '../../hooks/usePlanSchedule';
+import { useWarmupSummaryRedirect } from '../../hooks/useWarmupSummaryRedirect';
 import type { StackScreenProps } from '../../navigation/routes';
 import { commonStyles } from '../../theme/commonStyles';
 import { formatPlanTitle } from '../../utils/formatText';
@@ -28,6 +29,7 @@ export function WarmupPickerScreen({
   const { upcoming } = usePlanSchedule(useNow(MINUTE_MS));
   const activeRoutineId = useAppState(({ activeWarmups }) => activeWarmups[0]?.routineId);
   const isFocused = useIsFocused();
+  useWarmupSummaryRedirect();
 
   const plan = requestedPlan ?? upcoming[0];
   const suggestedId = plan && suggestRoutine(plan.intensity).id;
@@ -49,7 +51,8 @@ export function WarmupPickerScreen({
             subtitle="Finish or stop it before you start another."
           />
           <Button
-            label="Resume warm-up"
+            label="Resume"
+            accessibleName="Resume warm-up"
             icon="play"
             onPress={() => navigation.navigate('WarmupTimer')}
           />
@@ -66,10 +69,15 @@ export function WarmupPickerScreen({
           key={routineId}
           routine={WARMUP_ROUTINES[routineId]}
           suggestion={
-            plan && routineId === suggestedId ? `Suggested for ${formatPlanTitle(plan)}` : undefined
+            plan && routineId === suggestedId && !isResumeOffered
+              ? `Suggested for ${formatPlanTitle(plan)}`
+              : undefined
           }
-          isDisabled={isResumeOffered}
-          onStart={() => navigation.navigate('WarmupTimer', { routineId, planId })}
+          onStart={
+            isResumeOffered
+              ? undefined
+              : () => navigation.navigate('WarmupTimer', { routineId, planId })
+          }
         />
       ))}
     </Screen>
