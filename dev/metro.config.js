@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const productionConfig = require('../metro.config');
 
 // Expo's dev server calls Promise.withResolvers on every update, and Node 20 lacks it.
 Promise.withResolvers ??= () => {
@@ -10,5 +11,6 @@ Promise.withResolvers ??= () => {
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 
 module.exports = config;
