@@ -1,6 +1,6 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useLeaveGuard } from './useLeaveGuard';
 
 type EditorExit = {
   hasUnsavedChanges: boolean;
@@ -15,30 +15,25 @@ type EditorExit = {
 
 /** Blocks every navigation that would remove the screen while `isDirty` is true. */
 export function useEditorExit(isDirty: boolean): EditorExit {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [exit, setExit] = useState<{ navigate: () => void }>();
   const hasUnsavedChanges = isDirty && !exit;
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  const guard = useLeaveGuard(hasUnsavedChanges, Keyboard.dismiss);
 
   // In an effect, because the guard blocks until a render has disabled it.
   useEffect(() => exit?.navigate(), [exit]);
 
-  // The first exit wins, so the editor navigates once.
-  const exitEditor = (navigate: () => void): void => setExit((current) => current ?? { navigate });
+  function exitEditor(navigate: () => void): void {
+    // The editor navigates once: the first exit wins, and it replaces a blocked navigation.
+    guard.cancelLeave();
+    setExit((current) => current ?? { navigate });
+  }
 
   return {
     hasUnsavedChanges,
     isExiting: exit !== undefined,
-    isDiscardPending: blockedAction !== undefined && !exit,
-    confirmDiscard() {
-      if (blockedAction) exitEditor(() => navigation.dispatch(blockedAction));
-    },
-    cancelDiscard: () => setBlockedAction(undefined),
+    isDiscardPending: guard.isLeavePending,
+    confirmDiscard: () => exitEditor(guard.leaveScreen),
+    cancelDiscard: guard.cancelLeave,
     exitEditor,
   };
 }

@@ -1,10 +1,9 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { WarmupResult } from '../../store/appState';
 import { commonStyles } from '../../theme/commonStyles';
 import { formatMinutesAndSeconds } from '../../utils/formatDate';
@@ -23,13 +22,11 @@ type Props = { result: WarmupResult; onDone: () => void; onStartFocus: () => voi
 
 export function WarmupSummary({ result, onDone, onStartFocus }: Props): ReactElement {
   const { run, outcome, saveStatus, unlockedBadgeIds } = result;
-  const navigation = useRootNavigation();
   const { retryWarmupSave, discardWarmup } = useActions();
   const { runTask } = useExclusiveTask();
   const playHaptic = useHaptics();
   const plan = useAppState(({ plans }) => plans.find(({ id }) => id === run.planId));
   const warmupRuns = useAppState((state) => state.warmupRuns);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   const isSaved = saveStatus === 'saved';
   const hasFailed = saveStatus === 'failed';
@@ -40,7 +37,7 @@ export function WarmupSummary({ result, onDone, onStartFocus }: Props): ReactEle
   useEffect(() => {
     if (isSaved && run.completed) playHaptic('success');
   }, [isSaved, run.completed, playHaptic]);
-  usePreventRemove(!isSaved, ({ data }) => setBlockedAction(data.action));
+  const { isLeavePending, leaveScreen, cancelLeave } = useLeaveGuard(!isSaved);
 
   const footer = hasFailed ? (
     <>
@@ -79,16 +76,16 @@ export function WarmupSummary({ result, onDone, onStartFocus }: Props): ReactEle
       {unlockedBadgeIds.map((badgeId) => (
         <UnlockedBadgeCard key={badgeId} badgeId={badgeId} />
       ))}
-      {blockedAction && (
+      {isLeavePending && (
         <ConfirmSheet
           title="Leave without saving?"
           message="This warm-up won’t count towards your progress or badges."
           confirmLabel="Leave"
           onConfirm={() => {
             discardWarmup();
-            navigation.dispatch(blockedAction);
+            leaveScreen();
           }}
-          onClose={() => setBlockedAction(undefined)}
+          onClose={cancelLeave}
         />
       )}
     </Screen>
