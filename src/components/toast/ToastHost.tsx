@@ -10,7 +10,7 @@ import { ToastCard } from './ToastCard';
  * Shows the current toast on the focused screen. Each screen has a host, because a native modal
  * covers the root view and only the screen knows where its footer is.
  */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ bottomInset }: { bottomInset: number }): ReactElement | null {
   const toast = useAppState((state) => state.toasts[0]);
   const { dismissToast } = useActions();
   const isFocused = useIsFocused();
@@ -19,7 +19,7 @@ export function ToastHost(): ReactElement | null {
     <Entrance
       key={toast.type === 'badge' ? toast.badgeId : toast.message}
       motion="rise"
-      style={styles.host}
+      style={[styles.host, { bottom: bottomInset + spacing.sm }]}
     >
       <ToastCard toast={toast} onDismiss={() => dismissToast(toast)} />
     </Entrance>
@@ -27,5 +27,5 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.sm },
+  host: { position: 'absolute', left: spacing.lg, right: spacing.lg },
 });

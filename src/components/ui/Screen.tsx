@@ -28,7 +28,10 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const paddingBottom = hasTabBar ? 0 : insets.bottom;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // With nothing pinned below it, the content scrolls under the home indicator.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
+  const paddingBottom = bottomInset - contentInset;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       {glowColor && <Glow color={glowColor} />}
@@ -39,14 +42,17 @@ export function Screen({
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={commonStyles.screenContent}
+              contentContainerStyle={[
+                commonStyles.screenContent,
+                { paddingBottom: spacing.xl + contentInset },
+              ]}
             >
               {children}
             </ScrollView>
           ) : (
             children
           )}
-          <ToastHost />
+          <ToastHost bottomInset={contentInset} />
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
