@@ -16,7 +16,7 @@ import { usePlanSchedule } from '../../hooks/usePlanSchedule';
 import { useRecentCues } from '../../hooks/useRecentCues';
 import type { StackScreenProps } from '../../navigation/routes';
 import { commonStyles } from '../../theme/commonStyles';
-import { formatRelativeDay, formatTime } from '../../utils/formatDate';
+import { formatKickoff } from '../../utils/formatMatchday';
 import { formatPlanTitle } from '../../utils/formatText';
 
 const NO_PLAN_ID = '';
@@ -49,9 +49,7 @@ export function FocusSetupScreen({
   function getPlanLabel(optionId: string): string {
     const plan = plans.find(({ id }) => id === optionId);
     if (!plan) return 'No match';
-    const kickoff = new Date(plan.kickoffAt);
-    const time = formatTime(kickoff, clock.uses24HourClock());
-    return `${formatPlanTitle(plan)} · ${formatRelativeDay(kickoff, openedAt)} ${time}`;
+    return `${formatPlanTitle(plan)} · ${formatKickoff(plan, openedAt, clock.uses24HourClock())}`;
   }
 
   function linkPlan(optionId: string): void {
@@ -114,7 +112,6 @@ export function FocusSetupScreen({
               value={planId}
               onChange={linkPlan}
               getOptionLabel={getPlanLabel}
-              isStretched
             />
           </Field>
         )}
