@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
 import { format } from 'date-fns/format';
 import { set } from 'date-fns/set';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
@@ -56,7 +57,7 @@ function generatePlan(source: RandomSource, kickoff: Date, now: Date): MatchPlan
   const createdAt = addDays(isPlayed ? kickoff : now, -2).toISOString();
   return {
     id: source.createId(),
-    label: source.pickItem(OPPONENTS),
+    label: OPPONENTS.at(differenceInCalendarWeeks(kickoff, now) % OPPONENTS.length),
     kickoffAt: kickoff.toISOString(),
     goal: source.pickItem(GOALS),
     intensity: source.pickInteger(2, 5),

@@ -1,22 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildWarmupRun } from '../builders';
-import { advanceTime, suspendApp } from '../device';
-import { openTab, press, pressInSheet, renderApp } from '../renderApp';
-
-const MINUTE_MS = 60_000;
-
-async function startRoutine(routineName, collections) {
-  const app = await renderApp(collections);
-  await press('Warm-up');
-  await press(`Start ${routineName}`);
-  await press('Start now');
-  return app;
-}
+import { suspendApp } from '../device';
+import { openTab, press, renderApp } from '../renderApp';
+import { advanceSeconds, getTotalTimeLeft, startRoutine, stopRoutine } from '../warmupSteps';
 
 describe('4. Warm-up completion', () => {
   async function completeQuickRoutine() {
-    const app = await startRoutine('Quick activation');
-    await advanceTime(8 * MINUTE_MS, MINUTE_MS);
+    const app = await renderApp();
+    await startRoutine('Quick activation');
+    await advanceSeconds(480);
     return app;
   }
 
@@ -44,20 +36,21 @@ describe('4. Warm-up completion', () => {
 
 describe('5. Background accuracy', () => {
   test('two minutes in the background take 10:00 to 8:00', async () => {
+    await renderApp();
     await startRoutine('Power warm-up');
-    await advanceTime(5 * MINUTE_MS, MINUTE_MS);
-    expect(screen.getByText('10:00 left')).toBeOnTheScreen();
-    await suspendApp(2 * MINUTE_MS);
-    expect(screen.getByText('8:00 left')).toBeOnTheScreen();
+    await advanceSeconds(300);
+    expect(getTotalTimeLeft()).toBe('10:00');
+    await suspendApp(120_000);
+    expect(getTotalTimeLeft()).toBe('8:00');
   });
 });
 
 describe('6. Stopped run', () => {
   test('the routine count in Progress is unchanged', async () => {
-    const app = await startRoutine('Quick activation', { warmupRuns: [buildWarmupRun()] });
-    await advanceTime(3 * MINUTE_MS, MINUTE_MS);
-    await press('Stop');
-    await pressInSheet('Stop warm-up');
+    const app = await renderApp({ warmupRuns: [buildWarmupRun()] });
+    await startRoutine('Quick activation');
+    await advanceSeconds(180);
+    await stopRoutine();
     await press('Done');
     await openTab('Progress');
     expect(app.getStoredRecords('warmupRuns').map(({ completed }) => completed)).toEqual([
