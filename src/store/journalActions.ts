@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type { Collections } from '../domain/collections';
 import { type JournalEntry, journalEntrySchema } from '../domain/journal';
 import { applyPlanStatuses } from '../domain/planSchedule';
 import { removeRecords, upsertRecord } from '../domain/records';
@@ -8,32 +7,28 @@ import type { ActionContext } from './persistence';
 type JournalEntryInput = Omit<JournalEntry, 'createdAt' | 'updatedAt'>;
 
 export type JournalActions = {
-  /** Creates or replaces the entry with `input.id`. A `planId` that matches no plan is dropped. */
+  /** Creates or replaces the entry with `input.id`. */
   saveJournalEntry: (input: JournalEntryInput) => Promise<boolean>;
   deleteJournalEntry: (entryId: string) => Promise<boolean>;
 };
 
 export function createJournalActions({ services, save }: ActionContext): JournalActions {
   function saveEntries(
-    updateEntries: (
-      current: Pick<Collections, 'journalEntries' | 'plans'>,
-      now: Date,
-    ) => readonly JournalEntry[],
+    updateEntries: (entries: readonly JournalEntry[], now: Date) => readonly JournalEntry[],
   ): Promise<boolean> {
     return save(['journalEntries', 'plans'], (current) => {
       const now = services.clock.getNow();
-      const journalEntries = updateEntries(current, now);
+      const journalEntries = updateEntries(current.journalEntries, now);
       return { journalEntries, plans: applyPlanStatuses(current.plans, journalEntries, now) };
     });
   }
 
   return {
     saveJournalEntry: (input) =>
-      saveEntries(({ journalEntries, plans }, now) => {
+      saveEntries((journalEntries, now) => {
         const storedEntry = journalEntries.find(({ id }) => id === input.id);
         const entry = v.parse(journalEntrySchema, {
           ...input,
-          planId: plans.find(({ id }) => id === input.planId)?.id,
           createdAt: storedEntry?.createdAt ?? now.toISOString(),
           updatedAt: now.toISOString(),
         });
@@ -41,8 +36,6 @@ export function createJournalActions({ services, save }: ActionContext): Journal
       }),
 
     deleteJournalEntry: (entryId) =>
-      saveEntries(({ journalEntries }) =>
-        removeRecords(journalEntries, ({ id }) => id === entryId),
-      ),
+      saveEntries((journalEntries) => removeRecords(journalEntries, ({ id }) => id === entryId)),
   };
 }
