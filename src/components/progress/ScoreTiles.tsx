@@ -15,6 +15,7 @@ type ScoreTileProps = Omit<ComponentProps<typeof StatTile>, 'value'> & {
 function ScoreTile({ score, decimalCount, maximum, ...props }: ScoreTileProps): ReactElement {
   return (
     <StatTile
+      isBottomAligned
       value={formatScore(score, decimalCount)}
       maximum={score === null ? undefined : maximum}
       {...props}
@@ -49,6 +50,7 @@ export function ScoreTiles({ progress }: { progress: Progress }): ReactElement {
           caption={formatLatestCount(attemptCount, READINESS_ATTEMPT_COUNT, formatPenaltyCount)}
         />
         <StatTile
+          isBottomAligned
           label="Routines done"
           value={progress.completedRunCount.toLocaleString('en-GB')}
           caption={formatCount(Math.round(completedRunSeconds / 60), 'minute')}

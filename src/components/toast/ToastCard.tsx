@@ -12,6 +12,9 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+// Larger text would cover most of a small screen.
+const MAX_MESSAGE_SCALE = 1.4;
+
 type Props = { toast: Toast; onDismiss: () => void };
 
 export function ToastCard({ toast, onDismiss }: Props): ReactElement {
@@ -52,7 +55,9 @@ export function ToastCard({ toast, onDismiss }: Props): ReactElement {
         size={26}
         color={isError ? 'accentText' : 'statusSuccess'}
       />
-      <AppText style={commonStyles.fill}>{toast.message}</AppText>
+      <AppText maxFontSizeMultiplier={MAX_MESSAGE_SCALE} style={commonStyles.fill}>
+        {toast.message}
+      </AppText>
     </Touchable>
   );
 }

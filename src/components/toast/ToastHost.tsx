@@ -6,11 +6,13 @@ import { spacing } from '../../theme/metrics';
 import { Entrance } from '../ui/Entrance';
 import { ToastCard } from './ToastCard';
 
+type Props = { position: { top: number } | { bottom: number } };
+
 /**
  * Shows the current toast on the focused screen. Each screen has a host, because a native modal
  * covers the root view and only the screen knows where its footer is.
  */
-export function ToastHost({ bottomInset }: { bottomInset: number }): ReactElement | null {
+export function ToastHost({ position }: Props): ReactElement | null {
   const toast = useAppState((state) => state.toasts[0]);
   const { dismissToast } = useActions();
   const isFocused = useIsFocused();
@@ -19,7 +21,7 @@ export function ToastHost({ bottomInset }: { bottomInset: number }): ReactElemen
     <Entrance
       key={toast.type === 'badge' ? toast.badgeId : toast.message}
       motion="rise"
-      style={[styles.host, { bottom: bottomInset + spacing.sm }]}
+      style={[styles.host, position]}
     >
       <ToastCard toast={toast} onDismiss={() => dismissToast(toast)} />
     </Entrance>

@@ -1,11 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ColorName, colors } from '../../theme/colors';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
 import { ToastHost } from '../toast/ToastHost';
 import { Glow } from './Glow';
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 export type ScreenProps = {
   header?: ReactNode;
@@ -32,6 +40,8 @@ export function Screen({
   // With nothing pinned below it, the content scrolls under the home indicator.
   const contentInset = isScrollable && !footer ? bottomInset : 0;
   const paddingBottom = bottomInset - contentInset;
+  // A tab's primary button is in its content, where a toast on a short phone would cover it.
+  const isToastAtTop = useWindowDimensions().height < SHORT_WINDOW_HEIGHT && hasTabBar;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       {glowColor && <Glow color={glowColor} />}
@@ -52,9 +62,10 @@ export function Screen({
           ) : (
             children
           )}
-          <ToastHost bottomInset={contentInset} />
+          {!isToastAtTop && <ToastHost position={{ bottom: contentInset + spacing.sm }} />}
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
+        {isToastAtTop && <ToastHost position={{ top: spacing.sm }} />}
       </KeyboardAvoidingView>
     </View>
   );

@@ -15,15 +15,29 @@ type Props = {
   /** What the value rests on, such as "3 matches". */
   caption?: string;
   color?: ColorName;
+  /** Keeps the figures of neighbouring tiles level when one label wraps. */
+  isBottomAligned?: boolean;
 };
 
 /** Its accessible name reads "Form: 70 out of 100, 2 matches". */
-export function StatTile({ label, value, maximum, caption, color }: Props): ReactElement {
+export function StatTile({
+  label,
+  value,
+  maximum,
+  caption,
+  color,
+  isBottomAligned,
+}: Props): ReactElement {
   const spokenValue = maximum === undefined ? value : `${value} out of ${maximum}`;
   const accessibleName = [`${label}: ${spokenValue}`, caption].filter(Boolean).join(', ');
   return (
     <Card accessible role="img" aria-label={accessibleName} style={styles.tile}>
-      <AppText variant="label" color="mutedText" maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
+      <AppText
+        variant="label"
+        color="mutedText"
+        style={isBottomAligned && styles.growingLabel}
+        maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}
+      >
         {label}
       </AppText>
       <AppText variant="figure" color={color}>
@@ -43,4 +57,8 @@ export function StatTile({ label, value, maximum, caption, color }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1 }, maximum: { fontSize: 18 } });
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+  growingLabel: { flexGrow: 1 },
+  maximum: { fontSize: 18 },
+});
