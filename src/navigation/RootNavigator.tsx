@@ -64,9 +64,13 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="HowItWorks" component={HowItWorksScreen} />
         <Stack.Screen name="ScoreGuide" component={ScoreGuideScreen} />
+        {/*
+          These look like modals but stay in the stack. Under a native modal, iOS cannot pop the
+          screen below in the same transition, nor present a sheet while the modal is dismissed.
+        */}
         <Stack.Group
           screenOptions={{
-            presentation: 'fullScreenModal',
+            gestureEnabled: false,
             animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
           }}
         >

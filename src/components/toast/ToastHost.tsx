@@ -9,8 +9,8 @@ import { ToastCard } from './ToastCard';
 type Props = { position: { top: number } | { bottom: number } };
 
 /**
- * Shows the current toast on the focused screen. Each screen has a host, because a native modal
- * covers the root view and only the screen knows where its footer is.
+ * Shows the current toast on the focused screen.
+ * Each screen has a host, because only the screen knows where its footer is.
  */
 export function ToastHost({ position }: Props): ReactElement | null {
   const toast = useAppState((state) => state.toasts[0]);

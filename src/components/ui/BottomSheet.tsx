@@ -1,5 +1,13 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
@@ -43,13 +51,17 @@ export function BottomSheet({ title, onClose, renderFooter, children }: Props): 
     }).start(() => setIsHidden(closeRequest !== undefined));
   }, [progress, closeRequest]);
 
-  const notifyClosed = useEffectEvent(() => {
+  function notifyClosed(): void {
     onClose();
     closeRequest?.afterClose?.();
-  });
+  }
+
+  // iOS dismisses a modal asynchronously and then calls `onDismiss`, which Android does not have.
+  const isIos = Platform.OS === 'ios';
+  const handleHidden = useEffectEvent(notifyClosed);
   useEffect(() => {
-    if (isHidden) notifyClosed();
-  }, [isHidden]);
+    if (isHidden && !isIos) handleHidden();
+  }, [isHidden, isIos]);
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -64,6 +76,7 @@ export function BottomSheet({ title, onClose, renderFooter, children }: Props): 
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={() => close()}
+      onDismiss={isIos ? notifyClosed : undefined}
     >
       <Animated.View style={[styles.backdrop, { opacity: progress }]}>
         <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
