@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { parseDocument } from '../src/storage/documentFormat';
 import { getDocumentKey } from '../src/storage/storageKeys';
@@ -43,8 +44,12 @@ export async function pressInSheet(name, role = 'button') {
   await advanceTime(200);
 }
 
+export function getTab(name) {
+  return screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
+}
+
 export async function openTab(name) {
-  await press(name, 'tab');
+  await fireEvent.press(getTab(name));
 }
 
 export async function typeText(label, text) {

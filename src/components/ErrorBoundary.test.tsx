@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildJournalEntry } from '../../test/builders';
-import { press, renderApp } from '../../test/renderApp';
+import { getTab, press, renderApp } from '../../test/renderApp';
 
 jest.mock('../screens/stack/SettingsScreen', () => ({
   SettingsScreen() {
@@ -31,7 +31,7 @@ test('replaces a screen that throws with the recovery screen', async () => {
 test('returns to Home on Try again', async () => {
   await openThrowingScreen();
   await press('Try again');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
 });
 
 test('leaves the stored data untouched', async () => {

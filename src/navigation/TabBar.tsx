@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
@@ -18,6 +18,9 @@ const TAB_ICONS = {
   Badges: 'ribbon',
 } as const;
 
+// iOS has no accessibility trait for the role `tab`, so VoiceOver would announce none.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Built on `Touchable`, so that the tabs follow the sound setting. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
@@ -29,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

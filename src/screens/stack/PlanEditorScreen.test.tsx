@@ -3,6 +3,7 @@ import { buildChecklist, buildJournalEntry, buildPlan } from '../../../test/buil
 import { moveClock } from '../../../test/device';
 import { queryHeading } from '../../../test/editors';
 import {
+  getTab,
   openTab,
   pickDateTime,
   press,
@@ -46,7 +47,7 @@ describe('a new plan', () => {
   test('returns to the list after Save', async () => {
     await openNewPlan();
     await saveWithGoal();
-    expect(screen.getByRole('tab', { name: 'Prepare' })).toBeSelected();
+    expect(getTab('Prepare')).toBeSelected();
   });
 
   test('stores every field, with text trimmed', async () => {
@@ -193,7 +194,7 @@ describe('a stored plan', () => {
     await press('Delete');
     await pressInSheet('Delete plan');
     expect(app.getStoredRecords('plans')).toEqual([]);
-    expect(screen.getByRole('tab', { name: 'Prepare' })).toBeSelected();
+    expect(getTab('Prepare')).toBeSelected();
   });
 
   test('is duplicated onto the next week', async () => {
