@@ -28,6 +28,14 @@ export function restoreDraftValues<Values extends object>(
   return { ...initialValues, ...Object.fromEntries(entries) };
 }
 
+/** The unsaved journal entry that links to `planId`. */
+export function findEntryDraft(
+  drafts: readonly EditorDraft[],
+  planId: string | undefined,
+): EditorDraft | undefined {
+  return planId === undefined ? undefined : drafts.find(({ values }) => values.planId === planId);
+}
+
 /** The texts by which the player can recognise `draft`. */
 export function getDraftTexts({ values }: EditorDraft): string[] {
   return [values.label, values.goal, values.note, values.wentWell, values.improve].filter(

@@ -97,6 +97,19 @@ function getStoredPlanValues(plan: MatchPlan, { checklistItems }: PlanCollection
   };
 }
 
+/** Keeps each tick of `storedValues`: the match screen can add one while a draft is pending. */
+export function keepStoredTicks(
+  values: Partial<PlanFormValues>,
+  storedValues: PlanFormValues,
+): Partial<PlanFormValues> {
+  const tickedIds = storedValues.checklist.filter(({ done }) => done).map(({ id }) => id);
+  const checklist = values.checklist?.map((item) => ({
+    ...item,
+    done: item.done || tickedIds.includes(item.id),
+  }));
+  return { ...values, checklist };
+}
+
 /** A copy of `plan` in the next free week, with its ticks cleared. */
 function getDuplicatePlanValues(
   plan: MatchPlan,

@@ -16,6 +16,8 @@ type EditorFormOptions<Values extends FieldValues> = {
   recordId: string;
   schema: v.GenericSchema<Values>;
   initialValues: Partial<Values>;
+  /** Applies to a restored draft what was stored after it. */
+  reconcileDraft?: (values: Partial<Values>) => Partial<Values>;
 };
 
 export type EditorForm<Values extends FieldValues> = {
@@ -29,11 +31,12 @@ export type EditorForm<Values extends FieldValues> = {
 export function useEditorForm<Values extends FieldValues>(
   options: EditorFormOptions<Values>,
 ): EditorForm<Values> {
-  const { editor, recordId, schema, initialValues } = options;
+  const { editor, recordId, schema, initialValues, reconcileDraft } = options;
   const { defaultValues, isRestoredFromDraft } = useInitialState(({ editorDrafts }) => {
     const draft = editorDrafts.find(({ id }) => id === recordId);
+    const values = restoreDraftValues(schema, initialValues, draft);
     return {
-      defaultValues: restoreDraftValues(schema, initialValues, draft) as DefaultValues<Values>,
+      defaultValues: (reconcileDraft?.(values) ?? values) as DefaultValues<Values>,
       isRestoredFromDraft: draft !== undefined,
     };
   });

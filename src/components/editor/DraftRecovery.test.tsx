@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildJournalEntry, buildPlan } from '../../../test/builders';
+import { buildChecklist, buildJournalEntry, buildPlan } from '../../../test/builders';
 import { advanceTime, pressAndroidBack, setAppState, suspendApp } from '../../../test/device';
 import { fillEntry, openNewEntry, queryHeading } from '../../../test/editors';
 import { openTab, press, pressInSheet, renderApp, typeText } from '../../../test/renderApp';
@@ -28,7 +28,7 @@ async function restartDuringPlanEdit(goal = 'Talk all game') {
   return app;
 }
 
-test('offers the text back after the process dies in the background', async () => {
+test('offers the text back after the process is terminated in the background', async () => {
   await restartDuringPlanEdit();
   expect(queryHeading('Finish your plan?')).toBeOnTheScreen();
   expect(screen.getByText('Talk all game')).toBeOnTheScreen();
@@ -39,6 +39,24 @@ test('restores the fields of a plan', async () => {
   await pressInSheet('Keep editing');
   expect(screen.getByLabelText('My goal')).toHaveDisplayValue('Talk all game');
   expect(screen.getByLabelText('Item 1')).toHaveDisplayValue('Spare boots');
+});
+
+test('opens the pending draft of a match on Reflect', async () => {
+  const plan = buildPlan({ kickoffAt: '2027-01-15T15:00:00.000Z', status: 'played' });
+  await renderApp({ plans: [plan], editorDrafts: [buildEntryDraft('draft', { planId: plan.id })] });
+  await pressInSheet('Close sheet');
+  await press('Reflect');
+  expect(screen.getByLabelText('What went well')).toHaveDisplayValue('Draft text');
+});
+
+test('keeps a tick that was stored after the draft', async () => {
+  const plan = buildPlan();
+  const checklistItems = buildChecklist(plan.id, 1);
+  const checklist = checklistItems.map(({ id, text }) => ({ id, text, done: false }));
+  const draft = { id: plan.id, editor: 'plan', values: { checklist }, updatedAt: plan.updatedAt };
+  await renderApp({ plans: [plan], checklistItems, editorDrafts: [draft] });
+  await pressInSheet('Keep editing');
+  expect(screen.getByRole('checkbox', { name: 'Boots' })).toBeChecked();
 });
 
 test('restores over-long text in full, with its error', async () => {

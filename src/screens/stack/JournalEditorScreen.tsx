@@ -3,6 +3,7 @@ import { EditorShell } from '../../components/editor/EditorShell';
 import { JournalFields } from '../../components/journal/JournalFields';
 import { ShareEntryButton } from '../../components/journal/ShareEntryButton';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { findEntryDraft } from '../../domain/editorDraft';
 import {
   createJournalFormSchema,
   getNewEntryValues,
@@ -23,7 +24,7 @@ export function JournalEditorScreen({
 
   const { recordId, storedEntry, initialValues } = useInitialState((state) => {
     const { entryId, draftId, planId } = route.params ?? {};
-    const id = entryId ?? draftId ?? createId();
+    const id = entryId ?? draftId ?? findEntryDraft(state.editorDrafts, planId)?.id ?? createId();
     const entry = state.journalEntries.find((record) => record.id === id);
     const plan = state.plans.find((record) => record.id === planId);
     return {

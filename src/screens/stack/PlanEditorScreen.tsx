@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { EditorShell } from '../../components/editor/EditorShell';
 import { PlanFields } from '../../components/planEditor/PlanFields';
 import { DeletePlanSheet } from '../../components/plans/DeletePlanSheet';
-import { createPlanFormSchema, getPlanFormSetup } from '../../domain/planForm';
+import { createPlanFormSchema, getPlanFormSetup, keepStoredTicks } from '../../domain/planForm';
 import { useActions, useServices } from '../../hooks/useAppStore';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useInitialState } from '../../hooks/useInitialState';
@@ -27,7 +27,13 @@ export function PlanEditorScreen({
   });
   const isNewPlan = mode !== 'edit';
   const schema = createPlanFormSchema(isNewPlan, clock.getNow);
-  const editorForm = useEditorForm({ editor: 'plan', recordId, schema, initialValues });
+  const editorForm = useEditorForm({
+    editor: 'plan',
+    recordId,
+    schema,
+    initialValues,
+    reconcileDraft: (values) => keepStoredTicks(values, initialValues),
+  });
 
   const returnToList = (): void => navigation.popTo('Tabs', { screen: 'Prepare' });
 
