@@ -13,7 +13,10 @@ export const HeroBackground = memo(function HeroBackground(): ReactElement {
     <View
       aria-hidden
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      // Rounded up, because react-native-svg truncates a fractional size.
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: Math.ceil(layout.width), height: Math.ceil(layout.height) })
+      }
     >
       <Svg width={width} height={height}>
         <Defs>

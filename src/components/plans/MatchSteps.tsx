@@ -37,7 +37,8 @@ function getFocusStep({ plan, preparation, now, onStartFocus }: Props): Step {
   const { focusSession, isFocusDone } = preparation;
   if (focusSession && isFocusDone) {
     const { calmBefore, calmAfter } = focusSession;
-    return { subtitle: `Done · calm ${calmBefore} to ${calmAfter}`, isDone: true };
+    const subtitle = calmAfter === null ? 'Done' : `Done · calm ${calmBefore} to ${calmAfter}`;
+    return { subtitle, isDone: true };
   }
   const lastSession =
     focusSession && `Last done: ${formatRelativeDay(new Date(focusSession.createdAt), now)}`;

@@ -77,6 +77,19 @@ describe('the steps', () => {
       'Done · calm 4 to 7',
       { focusSessions: [buildFocusSession({ planId, createdAt: MORNING_INSTANT })] },
     ],
+    [
+      'Done',
+      {
+        focusSessions: [
+          buildFocusSession({
+            planId,
+            createdAt: MORNING_INSTANT,
+            calmBefore: null,
+            calmAfter: null,
+          }),
+        ],
+      },
+    ],
     ['Last done: Yesterday', { focusSessions: [buildFocusSession({ planId })] }],
     [
       'Done · Quick activation',

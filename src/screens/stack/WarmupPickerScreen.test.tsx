@@ -53,6 +53,13 @@ test('lists first the routine that the next plan’s intensity suggests', async 
   ]);
 });
 
+test('suggests for the next kickoff while an earlier match is under way', async () => {
+  const planUnderWay = buildPlan({ label: 'Mill Lane', kickoffAt: '2027-01-16T09:00:00.000Z' });
+  await renderApp({ plans: [planUnderWay, buildPlan()] });
+  await press('Warm-up');
+  expect(screen.getByText('Suggested for Northside Rovers')).toBeOnTheScreen();
+});
+
 test('names the plan behind the suggestion', async () => {
   await renderApp({ plans: [buildPlan()] });
   await press('Warm-up');

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { RoutineCard } from '../../components/warmup/RoutineCard';
+import { hasKickedOff } from '../../domain/planSchedule';
 import { ROUTINE_IDS, suggestRoutine, WARMUP_ROUTINES } from '../../domain/warmupRoutines';
 import { useAppState } from '../../hooks/useAppStore';
 import { MINUTE_MS, useNow } from '../../hooks/useNow';
@@ -26,12 +27,13 @@ export function WarmupPickerScreen({
 }: StackScreenProps<'WarmupPicker'>): ReactElement {
   const planId = route.params?.planId;
   const requestedPlan = useAppState(({ plans }) => plans.find(({ id }) => id === planId));
-  const { upcoming } = usePlanSchedule(useNow(MINUTE_MS));
+  const now = useNow(MINUTE_MS);
+  const { upcoming } = usePlanSchedule(now);
   const activeRoutineId = useAppState(({ activeWarmups }) => activeWarmups[0]?.routineId);
   const isFocused = useIsFocused();
   useWarmupSummaryRedirect();
 
-  const plan = requestedPlan ?? upcoming[0];
+  const plan = requestedPlan ?? upcoming.find((other) => !hasKickedOff(other, now));
   const suggestedId = plan && suggestRoutine(plan.intensity).id;
   const routineIds = suggestedId
     ? [suggestedId, ...ROUTINE_IDS.filter((id) => id !== suggestedId)]
