@@ -71,7 +71,7 @@ test('captures a stopped warm-up whose write fails', async ({ app, page }) => {
   await app.capture('warmup-leave-sheet');
 });
 
-test('captures a run that outlived the process', async ({ app, page }) => {
+test('captures a run that persisted across a restart', async ({ app, page }) => {
   const label = 'Wolverhampton Sporting Community Under-Eighteens Second Team';
   const activeWarmups = [
     { id: 'run', routineId: 'calm', startedAt: TEST_NOW.toISOString(), events: [] },

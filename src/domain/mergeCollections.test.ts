@@ -17,14 +17,14 @@ const plan = buildPlan();
 const items = buildChecklist(plan.id);
 const entry = buildJournalEntry();
 
-function merge(stored, backup) {
+function mergeBackup(stored, backup) {
   const addDefaults = (collections) => ({ ...EMPTY_COLLECTIONS, ...collections });
   return mergeCollections(addDefaults(stored), addDefaults(backup), TEST_NOW);
 }
 
 test('keeps the stored records and adds the new ones', () => {
   const newEntry = buildJournalEntry();
-  const merged = merge({ journalEntries: [entry] }, { journalEntries: [newEntry] });
+  const merged = mergeBackup({ journalEntries: [entry] }, { journalEntries: [newEntry] });
   expect(merged.journalEntries).toEqual([entry, newEntry]);
 });
 
@@ -34,12 +34,12 @@ test.each([
   ['equal', entry.updatedAt, 7],
 ])('resolves a conflict where the backup’s updatedAt is %s', (_name, updatedAt, rating) => {
   const backupEntry = { ...entry, rating: 9, updatedAt };
-  const merged = merge({ journalEntries: [entry] }, { journalEntries: [backupEntry] });
+  const merged = mergeBackup({ journalEntries: [entry] }, { journalEntries: [backupEntry] });
   expect(merged.journalEntries).toMatchObject([{ rating }]);
 });
 
 test('stores one record for an id that the backup repeats', () => {
-  expect(merge({}, { journalEntries: [entry, entry] }).journalEntries).toEqual([entry]);
+  expect(mergeBackup({}, { journalEntries: [entry, entry] }).journalEntries).toEqual([entry]);
 });
 
 test.each([
@@ -47,23 +47,25 @@ test.each([
   ['focusSessions', buildFocusSession],
   ['warmupRuns', buildWarmupRun],
 ])('unlinks %s from a plan that neither side has', (name, buildRecord) => {
-  const [record] = merge({}, { [name]: [buildRecord({ planId: 'missing' })] })[name];
+  const [record] = mergeBackup({}, { [name]: [buildRecord({ planId: 'missing' })] })[name];
   expect(record).not.toHaveProperty('planId');
 });
 
 test('links an entry again when its deleted plan returns', () => {
   const backup = { plans: [plan], journalEntries: [{ ...entry, planId: plan.id }] };
-  expect(merge({ journalEntries: [entry] }, backup).journalEntries).toEqual(backup.journalEntries);
+  expect(mergeBackup({ journalEntries: [entry] }, backup).journalEntries).toEqual(
+    backup.journalEntries,
+  );
 });
 
 test('marks a plan as played when its kickoff has passed since the backup', () => {
   const backup = { plans: [buildPlan({ kickoffAt: EARLIER, status: 'saved' })] };
-  expect(merge({}, backup).plans).toMatchObject([{ status: 'played' }]);
+  expect(mergeBackup({}, backup).plans).toMatchObject([{ status: 'played' }]);
 });
 
 test('marks a stored plan as played when the backup has its entry', () => {
   const backup = { journalEntries: [{ ...entry, planId: plan.id }] };
-  expect(merge({ plans: [plan] }, backup).plans).toMatchObject([{ status: 'played' }]);
+  expect(mergeBackup({ plans: [plan] }, backup).plans).toMatchObject([{ status: 'played' }]);
 });
 
 test.each([
@@ -71,19 +73,19 @@ test.each([
   [LATER, EARLIER],
 ])('keeps the earlier badge date of stored %s and backup %s', (storedAt, backupAt) => {
   const withBadge = (unlockedAt) => ({ badgeUnlocks: [{ badgeId: 'spotKick', unlockedAt }] });
-  expect(merge(withBadge(storedAt), withBadge(backupAt))).toMatchObject(withBadge(EARLIER));
+  expect(mergeBackup(withBadge(storedAt), withBadge(backupAt))).toMatchObject(withBadge(EARLIER));
 });
 
 describe('settings', () => {
   const backup = { settings: [{ haptics: false, sound: false }] };
 
   test('come from the backup when none are stored', () => {
-    expect(merge({}, backup).settings).toEqual(backup.settings);
+    expect(mergeBackup({}, backup).settings).toEqual(backup.settings);
   });
 
   test('stay as stored', () => {
     const settings = [{ haptics: true, sound: false }];
-    expect(merge({ settings }, backup).settings).toEqual(settings);
+    expect(mergeBackup({ settings }, backup).settings).toEqual(settings);
   });
 });
 
@@ -92,11 +94,11 @@ describe('checklists', () => {
 
   function mergeItems(storedPlan, storedItems, backupPlan, backupItems) {
     const stored = { plans: [storedPlan], checklistItems: storedItems };
-    return merge(stored, { plans: [backupPlan], checklistItems: backupItems }).checklistItems;
+    return mergeBackup(stored, { plans: [backupPlan], checklistItems: backupItems }).checklistItems;
   }
 
   test('skip an item whose plan the backup lacks', () => {
-    expect(merge({}, { checklistItems: items }).checklistItems).toEqual([]);
+    expect(mergeBackup({}, { checklistItems: items }).checklistItems).toEqual([]);
   });
 
   test('do not regain an item that a later edit removed', () => {

@@ -28,7 +28,7 @@ function getOpenPlans({ plans, journalEntries }: UpNextRecords, now: Date): Matc
     .sort((first, second) => compareStrings(first.kickoffAt, second.kickoffAt));
 }
 
-/** The one thing to do at `now`, if there is one. The checks are in order of priority. */
+/** The highest-priority action at `now`, if there is one. The checks are in order of priority. */
 export function selectUpNext(records: UpNextRecords, now: Date): UpNext | undefined {
   const [activeWarmup] = records.activeWarmups;
   if (activeWarmup) return { type: 'resumeWarmup', routineId: activeWarmup.routineId };

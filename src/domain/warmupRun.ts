@@ -13,7 +13,7 @@ export const warmupRunSchema = v.object({
 });
 export type WarmupRun = v.InferOutput<typeof warmupRunSchema>;
 
-/** A `checkpoint` records a clock reading, so that the time up to it survives a clock set back. */
+/** A `checkpoint` records a clock reading, so that setting the clock back loses no elapsed time. */
 const warmupEventSchema = v.object({
   type: v.picklist(['pause', 'resume', 'skip', 'stop', 'checkpoint']),
   at: instantSchema,
@@ -21,7 +21,7 @@ const warmupEventSchema = v.object({
 export type WarmupEventType = v.InferOutput<typeof warmupEventSchema>['type'];
 
 /**
- * A run in progress. It is stored so that the timer survives the process. `startedAt` is the end of
+ * A run in progress. It is stored so that the timer persists across a restart. `startedAt` is the end of
  * the lead-in, and `events` are in the order in which they occurred.
  */
 export const activeWarmupSchema = v.object({

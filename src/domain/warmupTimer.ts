@@ -10,7 +10,7 @@ export const LEAD_IN_SECONDS = 5;
 
 const SECOND_MS = 1000;
 const LEAD_IN_MS = LEAD_IN_SECONDS * SECOND_MS;
-/** An end that is noticed later than this was not watched. */
+/** An end that is detected later than this has the outcome `finishedAway`. */
 const AWAY_THRESHOLD_MS = 3 * SECOND_MS;
 
 type Replay = {

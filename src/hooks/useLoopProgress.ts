@@ -7,7 +7,7 @@ export type LoopProgress = ReturnType<typeof Animated.modulo>;
 
 /**
  * Repeats from 0 to 1 every `loopMs`, for at least `playMs`, as one animation on the native driver.
- * It rests at 0 when `playMs` is 0 or Reduce Motion is on.
+ * It stays at 0 when `playMs` is 0 or Reduce Motion is on.
  */
 export function useLoopProgress(loopMs: number, playMs: number): LoopProgress {
   const elapsedLoops = useAnimatedValue(0);

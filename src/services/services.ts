@@ -10,7 +10,7 @@ export type KeyValueStorage = {
 export type HapticPattern =
   'selection' | 'light' | 'medium' | 'heavy' | 'success' | 'warning' | 'error';
 
-export type PickedFile = { byteCount: number; readText: () => Promise<string> };
+type PickedFile = { byteCount: number; readText: () => Promise<string> };
 
 export type FileTransfer = {
   shareText: (text: string) => Promise<void>;

@@ -7,9 +7,9 @@ export type KeyChange = { key: string; previousText: string | null; text: string
 
 export type AtomicStorage = {
   read: (key: string) => Promise<string | null>;
-  /** Stores all of `changes` or none, even if the process dies between two writes. */
+  /** Stores all of `changes` or none, even if the process is terminated between two writes. */
   write: (changes: readonly KeyChange[]) => Promise<void>;
-  /** Removes every key or none, even if the process dies between two removals. */
+  /** Removes every key or none, even if the process is terminated between two removals. */
   clear: () => Promise<void>;
   /** Completes a failed or interrupted rollback or deletion. Reads already show its result. */
   repair: () => Promise<void>;
@@ -55,7 +55,7 @@ export function createAtomicStorage(storage: GuardedStorage): AtomicStorage {
     return texts;
   }
 
-  /** A rollback stores the marker again, because iOS forgets a key whose removal was rejected. */
+  /** A rollback stores the marker again, because iOS drops a key even if its removal is rejected. */
   async function writeUnderMarker(texts: TextsByKey, previousTexts: TextsByKey): Promise<void> {
     const marker = [...previousTexts].map(([key, text]) => ({ key, hasUndoCopy: text !== null }));
     rollbackTexts = previousTexts;

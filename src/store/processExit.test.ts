@@ -40,7 +40,7 @@ const OPERATIONS = [
 ];
 
 describe.each(STORAGE_FAKES)('on %s storage', (_platform, createStorage) => {
-  /** No write from `exitIndex` on reaches the disk, as when the process dies there. */
+  /** No write from `exitIndex` on reaches the disk, as when the process is terminated there. */
   async function runUntilExit(collections, runOperation, exitIndex) {
     const storage = createStorage(serializeCollections(collections));
     const app = await launchStore(storage);

@@ -14,7 +14,7 @@ import { ignoreStorageError } from '../storage/storageError';
 import type { WarmupResult } from './appState';
 import type { ActionContext } from './persistence';
 
-/** Bounds the time that a run loses if the process dies and the clock is then set back. */
+/** Bounds the time that a run loses if the process is terminated and the clock is then set back. */
 const CHECKPOINT_INTERVAL_MS = 10_000;
 
 /**
@@ -41,7 +41,7 @@ export function createWarmupActions(context: ActionContext): WarmupActions {
   let lastCheckpointMs = 0;
   let hasCheckpointFailed = false;
 
-  /** Evaluated inside the transaction, so a queued write cannot restore a run that is gone. */
+  /** Evaluated inside the transaction, so a queued write cannot restore a deleted run. */
   function getRecordsToStore(): readonly ActiveWarmup[] {
     const { activeWarmups, warmupClockMs, warmupResult, warmupRuns } = store.getState();
     // An ended run stays stored until its record is, so that the next launch can store it.

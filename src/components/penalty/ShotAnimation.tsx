@@ -70,7 +70,7 @@ export const ShotAnimation = memo(function ShotAnimation({ attempt, scale }: Pro
   }, [progress, attempt.power]);
 
   /** Samples `getValue` from fraction 0 to 1, because the native driver interpolates linearly. */
-  function interpolate(
+  function interpolateProgress(
     getValue: (fraction: number) => number,
   ): Animated.AnimatedInterpolation<number> {
     const outputRange = KEYFRAMES.map((fraction) => getValue(isMotionReduced ? 1 : fraction));
@@ -84,36 +84,50 @@ export const ShotAnimation = memo(function ShotAnimation({ attempt, scale }: Pro
     Math.sin(Math.PI * fraction) * (11 - attempt.power) * ARC_HEIGHT_PER_POWER;
   const ballTransform = [
     {
-      translateX: interpolate(
+      translateX: interpolateProgress(
         (fraction) => (destination.x - PENALTY_SPOT.x) * getDistance(fraction) * scale,
       ),
     },
     {
-      translateY: interpolate(
+      translateY: interpolateProgress(
         (fraction) =>
           ((destination.y - PENALTY_SPOT.y) * getDistance(fraction) - getLift(fraction)) * scale,
       ),
     },
     {
-      scale: interpolate(
+      scale: interpolateProgress(
         (fraction) => 1 - (1 - BALL_END_SCALES[attempt.outcome]) * getDistance(fraction),
       ),
     },
-    { rotate: interpolate((fraction) => fraction * BALL_SPIN_DEGREES).interpolate(TO_DEGREES) },
+    {
+      rotate: interpolateProgress((fraction) => fraction * BALL_SPIN_DEGREES).interpolate(
+        TO_DEGREES,
+      ),
+    },
   ];
 
   // The keeper reacts at the first keyframe after the kick.
   const keeper = getKeeperPlacement(attempt);
   const getDive = (fraction: number): number => Math.max(0, (fraction - 0.2) / 0.8);
   const keeperTransform = [
-    { translateX: interpolate((fraction) => (keeper.x - KEEPER.x) * getDive(fraction) * scale) },
-    { translateY: interpolate((fraction) => (keeper.y - KEEPER.y) * getDive(fraction) * scale) },
     {
-      rotate: interpolate((fraction) => keeper.degrees * getDive(fraction)).interpolate(TO_DEGREES),
+      translateX: interpolateProgress(
+        (fraction) => (keeper.x - KEEPER.x) * getDive(fraction) * scale,
+      ),
+    },
+    {
+      translateY: interpolateProgress(
+        (fraction) => (keeper.y - KEEPER.y) * getDive(fraction) * scale,
+      ),
+    },
+    {
+      rotate: interpolateProgress((fraction) => keeper.degrees * getDive(fraction)).interpolate(
+        TO_DEGREES,
+      ),
     },
   ];
-  const readyOpacity = interpolate((fraction) => (getDive(fraction) > 0 ? 0 : 1));
-  const diveOpacity = interpolate((fraction) => (getDive(fraction) > 0 ? 1 : 0));
+  const readyOpacity = interpolateProgress((fraction) => (getDive(fraction) > 0 ? 0 : 1));
+  const diveOpacity = interpolateProgress((fraction) => (getDive(fraction) > 0 ? 1 : 0));
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, isMotionReduced && { opacity: progress }]}>

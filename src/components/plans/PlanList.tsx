@@ -60,7 +60,7 @@ export function PlanList(props: Props): ReactElement {
     [revealedPlanId, onOpenPlan],
   );
 
-  function handleRowRest(): void {
+  function handleRowAnimationEnd(): void {
     isRowMovingRef.current = false;
   }
 
@@ -98,8 +98,8 @@ export function PlanList(props: Props): ReactElement {
       swipeGestureBegan={() => {
         isRowMovingRef.current = true;
       }}
-      onRowDidOpen={handleRowRest}
-      onRowDidClose={handleRowRest}
+      onRowDidOpen={handleRowAnimationEnd}
+      onRowDidClose={handleRowAnimationEnd}
       onRowOpen={(planId) => setRevealedPlanId(planId)}
       onRowClose={(planId) => setRevealedPlanId((id) => (id === planId ? undefined : id))}
       rightOpenValue={-DELETE_BUTTON_WIDTH}

@@ -9,7 +9,7 @@ const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
 
-/** The picture of a switch. Its row is the control, because `Switch` ignores the sound setting. */
+/** A non-interactive switch. Its row is the control, because `Switch` ignores the sound setting. */
 export function SwitchTrack({ isChecked }: { isChecked: boolean }): ReactElement {
   const thumbOffset = isChecked ? THUMB_TRAVEL : 0;
   const translateX = useAnimatedValue(thumbOffset);

@@ -12,7 +12,7 @@ type Props = {
   value: string;
   /** The top of the scale, shown as "/ 10". */
   maximum?: number;
-  /** What the value rests on, such as "3 matches". */
+  /** What the value is based on, such as "3 matches". */
   caption?: string;
   color?: ColorName;
   /** Keeps the figures of neighbouring tiles level when one label wraps. */

@@ -10,7 +10,7 @@ import { ListRow } from '../ui/ListRow';
 
 const SHIELD_SIZE = 58;
 
-/** Reserves its space while the badge's toast is showing, and appears when the toast has gone. */
+/** Reserves its space while the badge's toast is showing, and appears when the toast is dismissed. */
 export function UnlockedBadgeCard({ badgeId }: { badgeId: BadgeId }): ReactElement {
   const hasToast = useAppState(({ toasts }) =>
     toasts.some((toast) => toast.type === 'badge' && toast.badgeId === badgeId),

@@ -72,7 +72,7 @@ describe('a Power warm-up with 10:00 left', () => {
     expect(getTotalTimeLeft()).toBe('9:51');
   });
 
-  test('keeps counting from 10:00 when the clock is set back while the process is dead', async () => {
+  test('keeps counting from 10:00 when the clock is set back while the process is not running', async () => {
     await restartAndResume(-60 * MINUTE_MS);
     await advanceSeconds(10);
     expect(getTotalTimeLeft()).toBe('9:50');

@@ -62,7 +62,7 @@ describe('after a completed run', () => {
     expect(screen.getAllByText('Warmed Up')).toHaveLength(1);
   });
 
-  test('shows the badge card when the toast has gone', async () => {
+  test('shows the badge card when the toast is dismissed', async () => {
     await advanceSeconds(10);
     expect(screen.getByText('Complete a warm-up')).toBeOnTheScreen();
   });

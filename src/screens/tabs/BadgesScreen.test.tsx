@@ -34,7 +34,7 @@ describe('grid', () => {
     expect(getCard('Locked In, 60 of 70 focus score, locked')).toBeOnTheScreen();
   });
 
-  test('keeps a badge unlocked when its records are gone', async () => {
+  test('keeps a badge unlocked when its records are deleted', async () => {
     await openBadges({ badgeUnlocks: [FIRST_WHISTLE_UNLOCK] });
     expect(getCard(FIRST_WHISTLE_CARD)).toBeOnTheScreen();
   });

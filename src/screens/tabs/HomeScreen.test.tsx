@@ -147,7 +147,7 @@ describe('Up next', () => {
     ]);
   });
 
-  test('resumes a warm-up that outlived the process', async () => {
+  test('resumes a warm-up that persisted across a restart', async () => {
     const app = await renderApp({ plans: [imminentPlan], focusSessions });
     await press('Start warm-up');
     await app.restart(MINUTE_MS);
