@@ -81,7 +81,7 @@ test('captures the recovery screen', async ({ app, page }) => {
   await page.evaluate(() => {
     console.error = () => undefined;
     // eslint-disable-next-line no-extend-native -- Progress formats a count while it renders.
-    Number.prototype.toLocaleString = () => {
+    Number.prototype.toFixed = () => {
       throw new Error('Injected render failure');
     };
   });

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
@@ -21,35 +21,48 @@ const TAB_ICONS = {
 // iOS has no accessibility trait for the role `tab`, so VoiceOver would announce none.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & { name: string; isSelected: boolean };
+
 /** Built on `Touchable`, so that the tabs follow the sound setting. */
+const TabButton = memo(function TabButton({
+  name,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const icon = TAB_ICONS[name as keyof TabParamList];
+  const color = isSelected ? 'accentText' : 'mutedText';
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      label={name}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={[commonStyles.centered, styles.tab]}
+    >
+      <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+      <AppText
+        variant="captionBold"
+        color={color}
+        maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}
+        style={styles.label}
+      >
+        {name}
+      </AppText>
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index;
-        const icon = TAB_ICONS[name as keyof TabParamList];
-        const color = isSelected ? 'accentText' : 'mutedText';
-        return (
-          <Touchable
-            key={key}
-            role={TAB_ROLE}
-            label={name}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={[commonStyles.centered, styles.tab]}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <AppText
-              variant="captionBold"
-              color={color}
-              maxFontSizeMultiplier={MAX_DISPLAY_TEXT_SCALE}
-              style={styles.label}
-            >
-              {name}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

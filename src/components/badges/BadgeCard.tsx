@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BadgeStatus } from '../../domain/badgeProgress';
-import { BADGES } from '../../domain/badges';
+import { type BadgeId, BADGES } from '../../domain/badges';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { TouchableCard } from '../ui/Card';
@@ -12,16 +12,16 @@ import { formatBadgeStatus } from './formatBadgeStatus';
 // The longest word still fits half of a 320-point screen. The detail sheet scales in full.
 const MAX_CARD_TEXT_SCALE = 1.5;
 
-type Props = { status: BadgeStatus; onPress: () => void };
+type Props = { status: BadgeStatus; onOpen: (badgeId: BadgeId) => void };
 
-export function BadgeCard({ status, onPress }: Props): ReactElement {
+export const BadgeCard = memo(function BadgeCard({ status, onOpen }: Props): ReactElement {
   const { badgeId, isLocked } = status;
   const { name } = BADGES[badgeId];
   const statusText = formatBadgeStatus(status);
   return (
     <TouchableCard
       label={`${name}, ${statusText}, ${isLocked ? 'locked' : 'unlocked'}`}
-      onPress={onPress}
+      onPress={() => onOpen(badgeId)}
       style={styles.card}
     >
       <BadgeShield badgeId={badgeId} size={72} isLocked={isLocked} />
@@ -52,7 +52,7 @@ export function BadgeCard({ status, onPress }: Props): ReactElement {
       )}
     </TouchableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', alignItems: 'center', paddingHorizontal: spacing.md },

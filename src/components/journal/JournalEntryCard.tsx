@@ -25,12 +25,12 @@ function getRatingColor(rating: number): ColorName {
 /** The day and, where it has several matches, the kickoff time or the match number. */
 function formatMatchDay(
   { entry, plan, matchNumber }: JournalListItem,
-  uses24HourClock: boolean,
+  uses24HourClock: () => boolean,
 ): string {
   const day = format(parseISO(entry.matchDate), 'EEE d MMM');
   if (matchNumber === undefined) return day;
   return plan
-    ? `${day} ${formatTime(new Date(plan.kickoffAt), uses24HourClock)}`
+    ? `${day} ${formatTime(new Date(plan.kickoffAt), uses24HourClock())}`
     : `${day} · Match ${matchNumber}`;
 }
 
@@ -43,7 +43,7 @@ export const JournalEntryCard = memo(function JournalEntryCard({
   const { clock } = useServices();
   const { id, matchDate, rating, position, mood, wentWell, improve, finalScore } = item.entry;
   const title = formatEntryTitle(matchDate, item.plan);
-  const subtitle = `${formatMatchDay(item, clock.uses24HourClock())} · ${position}`;
+  const subtitle = `${formatMatchDay(item, clock.uses24HourClock)} · ${position}`;
   const result = finalScore ? `${formatFinalScore(finalScore)}. ` : '';
   const excerpt = wentWell || improve;
   const ratingColor = getRatingColor(rating);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { ONE_TO_TEN } from '../../domain/fields';
 import { POSITION_LABELS, REFLECTION_MAX_LENGTH } from '../../domain/journal';
@@ -15,7 +15,7 @@ import { PositionPicker } from './PositionPicker';
 
 type Props = { form: UseFormReturn<JournalFormValues>; entryId: string };
 
-export function JournalFields({ form, entryId }: Props): ReactElement {
+export const JournalFields = memo(function JournalFields({ form, entryId }: Props): ReactElement {
   const { control, getFieldState, trigger } = form;
 
   // The error for two empty texts is on `wentWell`, and typing in `improve` resolves it too.
@@ -72,4 +72,4 @@ export function JournalFields({ form, entryId }: Props): ReactElement {
       </FormField>
     </>
   );
-}
+});

@@ -18,7 +18,7 @@ import { JournalEntryCard } from './JournalEntryCard';
 import { SearchInput } from './SearchInput';
 
 const INITIAL_ROW_COUNT = 7;
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 type Row = JournalListItem | string;
 

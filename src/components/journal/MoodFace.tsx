@@ -12,6 +12,8 @@ const FACES: Record<Mood, { color: ColorName; path: string }> = {
   great: { color: 'statusSuccess', path: 'M7.5 13.8 H16.5 Q15.8 18 12 18 Q8.2 18 7.5 13.8 Z' },
 };
 
+const EYES_PATH = 'M8.8 10.2 v0.2 M15.2 10.2 v0.2';
+
 type Props = { mood: Mood; size: number; color?: ColorName };
 
 export function MoodFace({ mood, size, color = FACES[mood].color }: Props): ReactElement {
@@ -20,8 +22,7 @@ export function MoodFace({ mood, size, color = FACES[mood].color }: Props): Reac
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
         <Circle cx={12} cy={12} r={10.5} stroke={stroke} strokeWidth={1.7} />
-        <Circle cx={8.8} cy={10.3} r={1.2} fill={stroke} />
-        <Circle cx={15.2} cy={10.3} r={1.2} fill={stroke} />
+        <Path d={EYES_PATH} stroke={stroke} strokeWidth={2.4} strokeLinecap="round" />
         <Path
           d={FACES[mood].path}
           stroke={stroke}

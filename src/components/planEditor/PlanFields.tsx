@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import {
@@ -29,7 +29,7 @@ type Props = {
   lastKitList?: readonly string[];
 };
 
-export function PlanFields(props: Props): ReactElement {
+export const PlanFields = memo(function PlanFields(props: Props): ReactElement {
   const { form, isNewPlan, recentCues, lastImproveNote, lastKitList } = props;
   const { control, setValue } = form;
   return (
@@ -114,4 +114,4 @@ export function PlanFields(props: Props): ReactElement {
       <ChecklistEditor control={control} lastKitList={lastKitList} />
     </>
   );
-}
+});

@@ -7,6 +7,7 @@ import { colors, getTint } from '../../theme/colors';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
 import { MAX_DISPLAY_TEXT_SCALE } from '../../theme/typography';
+import { formatNumber } from '../../utils/formatText';
 import { AppText } from '../ui/AppText';
 import { ChartCard } from './ChartCard';
 import { formatPenaltyCount, formatPercent } from './formatProgress';
@@ -47,7 +48,7 @@ export function GoalMap({ tallies, attemptCount }: Props): ReactElement {
   return (
     <ChartCard
       title="Goal map"
-      subtitle={`Scored ${scoredCount.toLocaleString('en-GB')} of ${formatPenaltyCount(attemptCount)}`}
+      subtitle={`Scored ${formatNumber(scoredCount)} of ${formatPenaltyCount(attemptCount)}`}
     >
       <View>
         <View style={styles.goal}>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import type { Progress } from '../../domain/progress';
 import { ACTIVITY_ICONS } from '../ui/activityIcons';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -14,11 +14,9 @@ import { ScoreTiles } from './ScoreTiles';
 
 type Props = { progress: Progress };
 
-export const ProgressReport = memo(function ProgressReport({ progress }: Props): ReactElement {
+const ProgressDetails = memo(function ProgressDetails({ progress }: Props): ReactElement {
   return (
     <>
-      <FormCard progress={progress} />
-      <ScoreTiles progress={progress} />
       <LineChart
         title="Match rating"
         points={progress.ratingSeries}
@@ -61,3 +59,23 @@ export const ProgressReport = memo(function ProgressReport({ progress }: Props):
     </>
   );
 });
+
+const ProgressSummary = memo(function ProgressSummary({ progress }: Props): ReactElement {
+  return (
+    <>
+      <FormCard progress={progress} />
+      <ScoreTiles progress={progress} />
+    </>
+  );
+});
+
+/** The summary paints first. The details, most of them off screen, follow in a deferred render. */
+export function ProgressReport({ progress }: Props): ReactElement {
+  const deferredProgress = useDeferredValue(progress);
+  return (
+    <>
+      <ProgressSummary progress={progress} />
+      <ProgressDetails progress={deferredProgress} />
+    </>
+  );
+}

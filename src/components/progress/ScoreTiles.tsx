@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Progress } from '../../domain/progress';
 import { READINESS_ATTEMPT_COUNT } from '../../domain/scores';
 import { commonStyles } from '../../theme/commonStyles';
-import { formatCount, formatScore } from '../../utils/formatText';
+import { formatNumber, formatCount, formatScore } from '../../utils/formatText';
 import { StatTile } from '../ui/StatTile';
 import { formatLatestCount, formatMatchCount, formatPenaltyCount } from './formatProgress';
 
@@ -52,7 +52,7 @@ export function ScoreTiles({ progress }: { progress: Progress }): ReactElement {
         <StatTile
           isBottomAligned
           label="Routines done"
-          value={progress.completedRunCount.toLocaleString('en-GB')}
+          value={formatNumber(progress.completedRunCount)}
           caption={formatCount(Math.round(completedRunSeconds / 60), 'minute')}
         />
       </View>

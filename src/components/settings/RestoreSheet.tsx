@@ -5,6 +5,7 @@ import type { Backup } from '../../storage/backupFormat';
 import { commonStyles } from '../../theme/commonStyles';
 import { COLLECTION_LABELS, formatCollectionNames } from '../../utils/formatCollections';
 import { formatFullDate } from '../../utils/formatDate';
+import { formatNumber } from '../../utils/formatText';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -33,8 +34,8 @@ type Props = {
 type CountProps = { label: string; totalCount: number; newCount: number };
 
 function RecordCount({ label, totalCount, newCount }: CountProps): ReactElement {
-  const total = totalCount.toLocaleString('en-GB');
-  const change = newCount > 0 ? `${newCount.toLocaleString('en-GB')} new` : 'Nothing new';
+  const total = formatNumber(totalCount);
+  const change = newCount > 0 ? `${formatNumber(newCount)} new` : 'Nothing new';
   return (
     <View accessible role="img" aria-label={`${label}: ${total}. ${change}`}>
       <ListRow

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BadgeCard } from '../../components/badges/BadgeCard';
 import { BadgeSheet } from '../../components/badges/BadgeSheet';
@@ -34,16 +34,16 @@ export function BadgesScreen({ navigation, route }: Props): ReactElement {
   const statuses = useMemo(() => getBadgeStatuses(records, badgeUnlocks), [records, badgeUnlocks]);
   const unlockedCount = statuses.filter(({ isLocked }) => !isLocked).length;
   const openStatus = statuses.find(({ badgeId }) => badgeId === route.params?.badgeId);
+  const openBadge = useCallback(
+    (badgeId: BadgeId) => navigation.setParams({ badgeId }),
+    [navigation],
+  );
 
   return (
     <TabScreen overline={`${unlockedCount} of ${statuses.length} unlocked`} title="Badges">
       <View style={styles.grid}>
         {statuses.map((status) => (
-          <BadgeCard
-            key={status.badgeId}
-            status={status}
-            onPress={() => navigation.setParams({ badgeId: status.badgeId })}
-          />
+          <BadgeCard key={status.badgeId} status={status} onOpen={openBadge} />
         ))}
       </View>
       {openStatus && (
