@@ -1,6 +1,4 @@
 import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;
@@ -19,7 +17,10 @@ export const instantSchema = v.custom<string>(
 /** A `YYYY-MM-DD` date with no time zone. */
 export const calendarDateSchema = v.custom<string>(
   (input) =>
-    typeof input === 'string' && CALENDAR_DATE_PATTERN.test(input) && isValid(parseISO(input)),
+    typeof input === 'string' &&
+    CALENDAR_DATE_PATTERN.test(input) &&
+    // A day past the end of its month is invalid or rolls over, depending on the engine.
+    new Date(input).getUTCDate() === Number(input.slice(-2)),
 );
 
 /** The local calendar date of `date`, as `YYYY-MM-DD`. */
@@ -45,6 +46,10 @@ export function createTextSchema(
     v.string(),
     v.trim(),
     v.check((text) => requiredMessage === undefined || text !== '', requiredMessage),
-    v.maxCodePoints(maxLength, `Keep this to ${maxLength} characters or fewer`),
+    // `length` is never below the code point count, so most texts need no counting.
+    v.check(
+      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
+      `Keep this to ${maxLength} characters or fewer`,
+    ),
   );
 }
