@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { BreathingGuide } from '../../components/focus/BreathingGuide';
+import { type ReactElement, useEffect, useState } from 'react';
+import { BreathingTimer } from '../../components/focus/BreathingTimer';
 import { CalmRatingForm, type CalmRatings } from '../../components/focus/CalmRatingForm';
 import { FocusResult } from '../../components/focus/FocusResult';
 import { Button } from '../../components/ui/Button';
@@ -8,13 +8,11 @@ import { ErrorMessage } from '../../components/ui/ErrorMessage';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { FOCUS_CYCLE_COUNT, FOCUS_MODE_DETAILS, type FocusSession } from '../../domain/focus';
-import { buildFocusTimeline, findFocusStep } from '../../domain/focusTimeline';
 import { useActions, useServices } from '../../hooks/useAppStore';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useForegroundChange } from '../../hooks/useForegroundChange';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useStopwatch } from '../../hooks/useStopwatch';
 import type { StackScreenProps } from '../../navigation/routes';
 
 const NO_RATINGS: CalmRatings = { calmBefore: null, calmAfter: null };
@@ -51,16 +49,14 @@ export function FocusSessionScreen({
   const playHaptic = useHaptics();
 
   const [id] = useState(createId);
+  const [cyclesDone, setCyclesDone] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
   const [ratings, setRatings] = useState(NO_RATINGS);
   const [result, setResult] = useState<Result>();
   const { isLeavePending, leaveScreen, cancelLeave } = useLeaveGuard(!result?.isStored);
 
-  const timeline = useMemo(() => buildFocusTimeline(mode), [mode]);
   const isRunning = !isPaused && !isLeavePending && !isSaving && !result;
-  const elapsedMs = useStopwatch(isRunning, timeline.durationMs);
-  const step = findFocusStep(timeline, elapsedMs);
-  const isCompleted = step === undefined;
+  const isCompleted = cyclesDone === FOCUS_CYCLE_COUNT;
 
   useForegroundChange((isForeground) => {
     if (!isForeground) setIsPaused(true);
@@ -76,7 +72,7 @@ export function FocusSessionScreen({
       cue,
       planId,
       ...calmRatings,
-      cyclesDone: step?.cyclesDone ?? FOCUS_CYCLE_COUNT,
+      cyclesDone,
       completed: isCompleted,
       createdAt: clock.getNow().toISOString(),
     };
@@ -117,7 +113,7 @@ export function FocusSessionScreen({
         ),
       };
     }
-    if (!step) {
+    if (isCompleted) {
       return {
         stage: 'rating',
         content: <CalmRatingForm ratings={ratings} onChange={setRatings} />,
@@ -133,13 +129,11 @@ export function FocusSessionScreen({
     return {
       stage: 'breathing',
       content: (
-        <BreathingGuide
-          timeline={timeline}
-          step={step}
-          elapsedMs={elapsedMs}
-          isPaused={!isRunning}
-          cue={cue}
+        <BreathingTimer
           mode={mode}
+          cue={cue}
+          isRunning={isRunning}
+          onCyclesDoneChange={setCyclesDone}
         />
       ),
       footer: (
