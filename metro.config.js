@@ -8,4 +8,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
+// Resolves a subpath through its package's `exports`, as Node does. Otherwise @hookform/resolvers
+// resolves to CommonJS, and the bundle holds valibot and react-hook-form twice.
+config.resolver.unstable_resolveExportsFromPackageRoot = true;
+
 module.exports = config;

@@ -12,5 +12,7 @@ Promise.withResolvers ??= () => {
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+config.resolver.unstable_resolveExportsFromPackageRoot =
+  productionConfig.resolver.unstable_resolveExportsFromPackageRoot;
 
 module.exports = config;
