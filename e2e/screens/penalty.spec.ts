@@ -33,7 +33,9 @@ test('captures each penalty outcome', async ({ app, page }) => {
   await app.press('Left', 'radio');
   await takeShot({ app, page }, { zone: 'Top centre', dive: 'right', isMissed: true });
   await app.capture('penalty-missed');
-  await app.getByRole('slider', 'Power').click({ position: { x: 200, y: 36 } });
+  const slider = app.getByRole('slider', 'Power');
+  const { width } = await slider.boundingBox();
+  await slider.click({ position: { x: width * 0.7, y: 36 } });
   await takeShot({ app, page }, { zone: 'Middle right', dive: 'right' });
   await app.capture('penalty-scored-by-power');
   await app.rejectWrites();

@@ -85,7 +85,7 @@ test('captures the recovery screen', async ({ app, page }) => {
       throw new Error('Injected render failure');
     };
   });
-  await app.openTab('Progress');
+  await app.press('Penalty');
   await app.getByRole('heading', 'Play has stopped').waitFor();
   await app.capture('recovery');
 });

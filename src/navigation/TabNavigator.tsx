@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { DraftRecovery } from '../components/editor/DraftRecovery';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { BadgesScreen } from '../screens/tabs/BadgesScreen';
 import { HomeScreen } from '../screens/tabs/HomeScreen';
 import { JournalScreen } from '../screens/tabs/JournalScreen';
@@ -35,6 +36,8 @@ export function TabNavigator(): ReactElement {
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
+        // A preloaded tab that throws must not take the other tabs with it.
+        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen
