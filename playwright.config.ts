@@ -14,6 +14,7 @@ const SCREENSHOT_DEVICES = [
 export default defineConfig({
   fullyParallel: true,
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

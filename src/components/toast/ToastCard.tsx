@@ -64,6 +64,7 @@ export function ToastCard({ toast, onDismiss }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
+    minHeight: 64,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
