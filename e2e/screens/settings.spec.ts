@@ -80,9 +80,11 @@ test('captures the recovery screen', async ({ app, page }) => {
   // React logs the error that the boundary catches.
   await page.evaluate(() => {
     console.error = () => undefined;
-    // eslint-disable-next-line no-extend-native -- Progress formats a count while it renders.
-    Number.prototype.toFixed = () => {
-      throw new Error('Injected render failure');
+    const { toFixed } = Number.prototype;
+    // eslint-disable-next-line no-extend-native -- Penalty prep formats a score with no decimals.
+    Number.prototype.toFixed = function (decimalCount) {
+      if (decimalCount === 0) throw new Error('Injected render failure');
+      return toFixed.call(this, decimalCount);
     };
   });
   await app.press('Penalty');
