@@ -11,7 +11,11 @@ function createAppDriver(page, textScale, projectName) {
     page.getByRole(role, { name, exact: true }).filter({ visible: true });
   return {
     getByRole,
-    getByText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    // An inactive tab stays in the document, behind the active one.
+    getByText: (text) =>
+      page
+        .getByText(text, { exact: true })
+        .and(page.locator(':visible:not([aria-hidden="true"] *)')),
     press: (name, role = 'button') => getByRole(role, name).click(),
     openTab: (name) => getByRole('tab', name).click(),
     typeText: (label, text) => getByRole('textbox', label).fill(text),
