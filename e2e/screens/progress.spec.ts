@@ -55,6 +55,8 @@ test('captures Progress with ten seasons and a touched point', async ({ app, pag
   await app.open({ scenario: 'tenSeasons' });
   await app.openTab('Progress');
   await app.press('All time', 'radio');
+  // The charts follow the period switch in a deferred render.
+  await expect(page.getByRole('slider').first()).toHaveAttribute('aria-valuemax', '44');
   await page.getByTestId('Match rating plot').click({ position: { x: 4, y: 60 } });
   await expect(page.getByRole('slider').first()).toHaveAttribute('aria-valuenow', '0');
   await captureSections(app, 'progress-ten', ['From the spot', 'Goal map', 'Goals hit']);
