@@ -11,6 +11,8 @@ const readStoredValues = (page) => page.evaluate(() => ({ ...localStorage }));
 async function readProgress(app, page) {
   await app.openTab('Progress');
   await app.press('All time', 'radio');
+  // The charts follow the period switch in a deferred render.
+  await expect(page.getByRole('slider').first()).toHaveAttribute('aria-valuemax', '44');
   const snapshot = await page.locator('#root').ariaSnapshot();
   await app.openTab('Home');
   return snapshot;
