@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FOCUS_CYCLE_COUNT, FOCUS_MODE_DETAILS, type FocusMode } from '../../domain/focus';
 import { type FocusStep, getCyclePosition } from '../../domain/focusTimeline';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { SECOND_MS } from '../../hooks/useNow';
 import type { HapticPattern } from '../../services/services';
@@ -26,7 +27,6 @@ const STEP_SIGNALS: Record<FocusStep['type'], { label: string; haptic?: HapticPa
 };
 
 const CYCLE_WEIGHTS = Array<number>(FOCUS_CYCLE_COUNT).fill(1);
-const COMPACT_WINDOW_HEIGHT = 700;
 const LONG_CUE_LENGTH = 30;
 
 type Props = BreathingState & { cue: string; mode: FocusMode };
@@ -40,7 +40,7 @@ function getStepAnnouncement(step: FocusStep, cue: string): string {
 export function BreathingGuide({ cue, mode, ...circleProps }: Props): ReactElement {
   const { step, elapsedMs, isPaused } = circleProps;
   const { label, haptic } = STEP_SIGNALS[step.type];
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const playHaptic = useHaptics();
 
   useKeepAwake();

@@ -1,19 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { type ColorName, colors } from '../../theme/colors';
 import { commonStyles } from '../../theme/commonStyles';
 import { sizes, spacing } from '../../theme/metrics';
 import { ToastHost } from '../toast/ToastHost';
 import { Glow } from './Glow';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 export type ScreenProps = {
   header?: ReactNode;
@@ -41,7 +34,7 @@ export function Screen({
   const contentInset = isScrollable && !footer ? bottomInset : 0;
   const paddingBottom = bottomInset - contentInset;
   // A tab's primary button is in its content, where a toast on a short phone would cover it.
-  const isToastAtTop = useWindowDimensions().height < SHORT_WINDOW_HEIGHT && hasTabBar;
+  const isToastAtTop = useIsShortWindow() && hasTabBar;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       {glowColor && <Glow color={glowColor} />}

@@ -1,11 +1,12 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MatchPlan } from '../../domain/plan';
 import { sumPhaseSeconds, WARMUP_ROUTINES } from '../../domain/warmupRoutines';
 import type { WarmupOutcome, WarmupRun } from '../../domain/warmupRun';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useAppStore';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { MINUTE_MS, useNow } from '../../hooks/useNow';
 import { commonStyles } from '../../theme/commonStyles';
 import { spacing } from '../../theme/metrics';
@@ -33,7 +34,6 @@ export const OUTCOME_STYLES = {
 } as const;
 
 const MAX_COUNTDOWN_MINUTES = 90;
-const COMPACT_WINDOW_HEIGHT = 700;
 
 type Props = { run: WarmupRun; outcome: WarmupOutcome; plan: MatchPlan | undefined };
 
@@ -55,7 +55,7 @@ export function SummaryHeadline(props: Props): ReactElement {
   const { name, phases } = WARMUP_ROUTINES[run.routineId];
   const { clock } = useServices();
   const now = useNow(MINUTE_MS);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const markSize = isCompact ? 72 : 168;
 
   useAnnouncement(`${name} ${state}`);
